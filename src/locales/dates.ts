@@ -1,0 +1,94 @@
+import type { Locale } from "../device";
+import { BAR_SIZE, type Period, type Span } from "../rules/periods";
+import { daysBetween, type WallTime } from "../rules/time";
+import { t } from ".";
+
+const STYLES = {
+  time: { hour: "numeric", minute: "2-digit" },
+  hour: { hour: "numeric" },
+  weekday: { weekday: "short" },
+  dayOfMonth: { day: "numeric" },
+  dayAndMonth: { day: "numeric", month: "short" },
+  namedDay: { weekday: "short", day: "numeric", month: "short" },
+  date: { day: "numeric", month: "short", year: "numeric" },
+  monthLetter: { month: "narrow" },
+  month: { month: "short" },
+  shortMonthAndYear: { month: "short", year: "numeric" },
+  monthAndYear: { month: "long", year: "numeric" },
+  year: { year: "numeric" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+type Style = keyof typeof STYLES;
+
+const AXIS_STYLE: Record<Period, Style> = {
+  day: "hour",
+  week: "weekday",
+  month: "dayOfMonth",
+  sixMonths: "month",
+  year: "monthLetter",
+};
+
+const NEAR_DAYS = ["units.yesterday", "units.today", "units.tomorrow"] as const;
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+const write = ({ tag, uses24Hours }: Locale, style: Style, wall: WallTime): string => {
+  const key = `${tag} ${uses24Hours} ${style}`;
+  const hourCycle = uses24Hours === null ? undefined : uses24Hours ? "h23" : "h12";
+  const formatter =
+    formatters.get(key) ??
+    new Intl.DateTimeFormat(tag, { ...STYLES[style], hourCycle, calendar: "gregory", timeZone: "UTC" });
+  formatters.set(key, formatter);
+  return formatter.format(wall);
+};
+
+export type DateFormat = {
+  time: (wall: WallTime) => string;
+  date: (wall: WallTime) => string;
+  /** "Today", "Mon, 1 Mar", or with the year when it is another one. */
+  day: (wall: WallTime) => string;
+  dayAndTime: (wall: WallTime) => string;
+  lastUse: (wall: WallTime | null) => string;
+  periodTitle: (period: Period, span: Span) => string;
+  barTitle: (period: Period, bar: Span) => string;
+  axisLabel: (period: Period, bar: Span) => string;
+};
+
+export const dateFormat = (locale: Locale, today: WallTime): DateFormat => {
+  const as = (style: Style, wall: WallTime): string => write(locale, style, wall);
+  const day = (wall: WallTime): string => {
+    const near = NEAR_DAYS[daysBetween(today, wall) + 1];
+    if (near) return t(near);
+    return as(
+      new Date(wall).getUTCFullYear() === new Date(today).getUTCFullYear() ? "namedDay" : "date",
+      wall,
+    );
+  };
+  const dayAndTime = (wall: WallTime): string => `${day(wall)}, ${as("time", wall)}`;
+  const periodTitles: Record<Period, (first: WallTime, last: WallTime) => string> = {
+    day,
+    week: (first, last) => `${as("dayAndMonth", first)} – ${as("date", last)}`,
+    month: (first) => as("monthAndYear", first),
+    sixMonths: (first, last) => `${as("shortMonthAndYear", first)} – ${as("shortMonthAndYear", last)}`,
+    year: (first) => as("year", first),
+  };
+
+  return {
+    time: (wall) => as("time", wall),
+    date: (wall) => as("date", wall),
+    day,
+    dayAndTime,
+    lastUse: (wall) => {
+      if (wall === null) return t("pipes.neverUsed");
+      const days = daysBetween(wall, today);
+      return days > 1
+        ? t("pipes.rested", { days })
+        : t(days === 1 ? "pipes.usedYesterday" : "pipes.usedToday");
+    },
+    periodTitle: (period, { from, to }) => periodTitles[period](from, to - 1),
+    barTitle: (period, { from, to }) => {
+      const size = BAR_SIZE[period];
+      return size === "hour" ? dayAndTime(from) : periodTitles[size](from, to - 1);
+    },
+    axisLabel: (period, { from }) => as(AXIS_STYLE[period], from),
+  };
+};

@@ -1,0 +1,22 @@
+export const drying = {
+  title: "Drying",
+  weather: "Weather",
+  useLocation: "Use my location",
+  city: "City",
+  useCity: "Use this city",
+  fetching: "Getting the weather…",
+  problems: {
+    noCity: "Enter a city.",
+    denied: "Location is not allowed. Type a city, or enter the conditions by hand.",
+    unreachable: "The weather is out of reach. Enter the conditions by hand.",
+  },
+  conditions: "Conditions",
+  sources: { manual: "Entered by hand", weather: "From the weather" },
+  temperature: "Temperature",
+  temperatureUnit: "Temperature unit",
+  humidity: "Humidity",
+  wind: "Wind",
+  estimate: "Estimate",
+  result: "Estimated drying time",
+  earlier: "Latest estimates",
+};

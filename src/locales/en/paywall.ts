@@ -1,0 +1,28 @@
+export const paywall = {
+  title: "Subscription",
+  headline: "Room for the whole collection",
+  limits:
+    "Up to {{limit}} pipes and {{limit}} tobacco cards are free, with every feature and no time limit. A subscription lifts both limits.",
+  kept: "If it ends, everything that you saved stays yours to view and edit.",
+  renews: "A subscription renews until you cancel it in your store account.",
+  plan: "Plan",
+  plans: { monthly: "Monthly", annual: "Annual" },
+  buy: "Buy",
+  restore: "Restore",
+  restorePurchase: "Restore purchase",
+  seePlans: "See plans",
+  waiting: "Waiting for the store…",
+  outcomes: {
+    active: "Your subscription is active.",
+    inactive: "The store has no active subscription for you.",
+    refused: "Cancelled. Nothing was charged.",
+    unreachable: "The store is out of reach. Check your connection and try again.",
+    unavailable: "Subscriptions are unavailable in this version.",
+  },
+  status: "Status",
+  free: "Free",
+  active: "Active",
+  expired: "Expired",
+  until: "Paid until",
+  counter: "{{held}} of {{limit}} free places used",
+};
