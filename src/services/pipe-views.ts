@@ -1,0 +1,64 @@
+import { eq, getTableColumns, sql } from "drizzle-orm";
+import type { Db } from "../database";
+import type { Pipe } from "../database/records";
+import { pipePhotos, pipes, sessions } from "../database/tables";
+import { inRotationOrder, type Rest } from "../rules/rotation";
+import type { Instant } from "../rules/time";
+import type { Collection } from "./collection";
+import { rank, type Ranked } from "./ranking";
+
+export type PipeRow = Rest &
+  Pick<Pipe, "id" | "name" | "maker" | "shape" | "inRotation"> & { photo: string | null };
+
+const lastSessionEnd = sql<Instant | null>`(select max(ended_at) from sessions where pipe_id = pipes.id)`;
+
+const photo = sql<
+  string | null
+>`(select file_name from pipe_photos where pipe_id = pipes.id order by position limit 1)`;
+
+/** Every pipe, in rotation order as of now. */
+export const listPipes = async ({ database, device }: Collection): Promise<PipeRow[]> => {
+  const { id, name, maker, shape, inRotation, restHours, dryingUntil } = pipes;
+  const byName = await database.read((db) =>
+    db
+      .select({ id, name, maker, shape, inRotation, restHours, dryingUntil, lastSessionEnd, photo })
+      .from(pipes)
+      .orderBy(pipes.nameKey),
+  );
+  return inRotationOrder(byName, device.clock.now());
+};
+
+export type PipeRecord = Pipe & Rest & { photos: string[] };
+
+export const readPipe = async (db: Db, pipeId: string | null): Promise<PipeRecord | null> => {
+  if (pipeId === null) return null;
+  const pipe = await db
+    .select({ ...getTableColumns(pipes), lastSessionEnd })
+    .from(pipes)
+    .where(eq(pipes.id, pipeId))
+    .get();
+  if (!pipe) return null;
+  const photos = await db
+    .select({ fileName: pipePhotos.fileName })
+    .from(pipePhotos)
+    .where(eq(pipePhotos.pipeId, pipeId))
+    .orderBy(pipePhotos.position);
+  return { ...pipe, photos: photos.map((photo) => photo.fileName) };
+};
+
+export const findPipe = ({ database }: Collection, pipeId: string | null): Promise<PipeRecord | null> =>
+  database.read((db) => readPipe(db, pipeId));
+
+export type PipeDetails = PipeRecord & { sessionCount: number; topCards: Ranked[] };
+
+export const pipeDetails = ({ database }: Collection, pipeId: string): Promise<PipeDetails | null> =>
+  database.read(async (db) => {
+    const pipe = await readPipe(db, pipeId);
+    if (!pipe) return null;
+    const ofPipe = eq(sessions.pipeId, pipeId);
+    return {
+      ...pipe,
+      sessionCount: await db.$count(sessions, ofPipe),
+      topCards: await rank(db, "card", ofPipe, "use"),
+    };
+  });

@@ -1,0 +1,58 @@
+import { count, desc, eq, sql, type SQL } from "drizzle-orm";
+import type { Db } from "../database";
+import { cards, pipes, sessions } from "../database/tables";
+import { t } from "../locales";
+import { nameOrderKey } from "../rules/search";
+import type { Micrograms } from "../rules/weight";
+
+/** A pipe or tobacco over some sessions. The deleted ones count together, with a null id and name. */
+export type Ranked = {
+  id: string | null;
+  name: string | null;
+  sessions: number;
+  used: Micrograms;
+  rating: number | null;
+};
+
+const SUBJECTS = {
+  pipe: { table: pipes, link: sessions.pipeId },
+  card: { table: cards, link: sessions.cardId },
+};
+
+/** The five pipes or tobaccos that lead among some sessions: by sessions, weight and name, or first by rating. */
+export const rank = (
+  db: Db,
+  subject: keyof typeof SUBJECTS,
+  among: SQL | undefined,
+  by: "use" | "rating",
+): Promise<Ranked[]> => {
+  const { table, link } = SUBJECTS[subject];
+  const totals = db
+    .select({
+      id: link,
+      times: count().as("times"),
+      used: sql<Micrograms>`sum(${sessions.amount})`.as("used"),
+      rating: sql<number | null>`avg(${sessions.rating})`.as("rating"),
+    })
+    .from(sessions)
+    .where(among)
+    .groupBy(link)
+    .as("totals");
+  const byUse = [
+    desc(totals.times),
+    desc(totals.used),
+    sql`ifnull(${table.nameKey}, ${nameOrderKey(t(`common.deleted.${subject}`))})`,
+  ];
+  return db
+    .select({
+      id: totals.id,
+      name: table.name,
+      sessions: totals.times,
+      used: totals.used,
+      rating: totals.rating,
+    })
+    .from(totals)
+    .leftJoin(table, eq(table.id, totals.id))
+    .orderBy(...(by === "rating" ? [desc(totals.rating), ...byUse] : byUse))
+    .limit(5);
+};
