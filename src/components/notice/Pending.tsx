@@ -1,0 +1,37 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+import type { Reading } from "../../hooks/queries";
+import { COLORS } from "../../theme";
+import { Screen } from "../screen/Screen";
+import { Failure } from "./Failure";
+import { FullNotice } from "./Notice";
+
+/** Most reads end sooner than this, and a spinner would only flash. */
+const SPINNER_DELAY = 400;
+
+type Props = { reading: Reading<unknown> };
+
+/** What stands in for data that is not there: a spinner, the error with Retry, or word that it was deleted. */
+export const Pending = ({ reading }: Props): ReactNode => {
+  const { t } = useTranslation();
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setSlow(true), SPINNER_DELAY);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  if (reading.error)
+    return (
+      <Failure title={t("errors.readTitle")} message={t("errors.untouched")} onRetry={reading.refetch} />
+    );
+  if (reading.data === null)
+    return <FullNotice title={t("errors.deletedTitle")} message={t("errors.deletedMessage")} />;
+  return slow && <ActivityIndicator aria-label={t("common.loading")} color={COLORS.accent} className="p-8" />;
+};
+
+export const PendingScreen = ({ title, reading }: Props & { title: string }): ReactNode => (
+  <Screen title={title}>
+    <Pending reading={reading} />
+  </Screen>
+);

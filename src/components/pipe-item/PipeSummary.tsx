@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useDates } from "../../hooks/format";
+import { dotted } from "../../locales/amounts";
+import type { PipeRow } from "../../services/pipe-views";
+import { StatusChip } from "../badge/StatusChip";
+import { PipeThumbnail } from "../pipe-picture/PipeThumbnail";
+import { Caption } from "../type/Caption";
+import { Type } from "../type/Type";
+
+type Props = { pipe: PipeRow };
+
+export const PipeSummary = ({ pipe }: Props): ReactNode => {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const lastUse = dates.lastUse(pipe.lastSessionEnd === null ? null : dates.here(pipe.lastSessionEnd));
+  return (
+    <View className="flex-row items-center gap-3">
+      <PipeThumbnail photo={pipe.photo} shape={pipe.shape} />
+      <View className="flex-1 gap-0.5">
+        <Type strong numberOfLines={3}>
+          {pipe.name}
+        </Type>
+        <Caption numberOfLines={3}>
+          {dotted(pipe.maker, pipe.inRotation ? lastUse : t("pipes.outOfRotation"))}
+        </Caption>
+        <StatusChip pipe={pipe} />
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,20 @@
+import { cardDetails } from "../services/card-details";
+import { cardChoices, findCard, listCards, cardToEdit } from "../services/card-views";
+import { addCard, deleteCard, editCard } from "../services/cards";
+import { ledgerPage } from "../services/ledger-page";
+import { changeStock, reinstateEntry, removeEntry } from "../services/stock-entries";
+import { actionHook } from "./collection";
+import { pagedHook, readingHook, snapshotHook } from "./queries";
+
+export const useCards = readingHook(listCards, { followsClock: true });
+export const useCardChoices = snapshotHook(cardChoices);
+export const useCard = readingHook(findCard, { transient: true });
+export const useCardToEdit = snapshotHook(cardToEdit);
+export const useCardDetails = readingHook(cardDetails, { followsClock: true, transient: true });
+export const useLedger = pagedHook(ledgerPage);
+export const useAddCard = actionHook(addCard);
+export const useEditCard = actionHook(editCard);
+export const useDeleteCard = actionHook(deleteCard);
+export const useChangeStock = actionHook(changeStock);
+export const useRemoveEntry = actionHook(removeEntry);
+export const useReinstateEntry = actionHook(reinstateEntry);

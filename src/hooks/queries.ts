@@ -1,0 +1,75 @@
+import { useIsFocused } from "@react-navigation/native";
+import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useId, useMemo, useState } from "react";
+import type { Page } from "../types/page";
+import { useCollection, type Service } from "./collection";
+
+/** `data` is undefined until the first answer. */
+export type Reading<Data> = { data: Data | undefined; error: Error | null; refetch: () => unknown };
+export type PagedReading<Row> = Reading<Row[]> & { loadMore: () => void };
+
+type Options = {
+  /** Read again every minute too, because the answer depends on the time. */
+  followsClock?: boolean;
+  /** Forget the answer with its screen, so that an old one is never shown first. */
+  transient?: boolean;
+};
+
+let lastKey = 0;
+
+/** Makes a hook that keeps a service's answer current. Only the screen in view reads again after a change. */
+export const readingHook = <Args extends unknown[], Data>(
+  service: Service<Args, Promise<Data>>,
+  options: Options = {},
+) => {
+  const key = ++lastKey;
+  return function useReading(...args: Args): Reading<Data> {
+    const collection = useCollection();
+    return useQuery({
+      queryKey: [key, ...args],
+      queryFn: () => service(collection, ...args),
+      enabled: useIsFocused(),
+      placeholderData: keepPreviousData,
+      meta: options,
+      ...(options.transient && { gcTime: 0 }),
+    });
+  };
+};
+
+/** Makes a hook that reads once, as its screen opens: what a form starts from. */
+export const snapshotHook = <Args extends unknown[], Data>(service: Service<Args, Promise<Data>>) =>
+  function useSnapshot(...args: Args): Reading<Data> {
+    const collection = useCollection();
+    const [first] = useState(args);
+    return useQuery({
+      queryKey: [useId()],
+      queryFn: () => service(collection, ...first),
+      staleTime: "static",
+      gcTime: 0,
+    });
+  };
+
+/** Makes a hook for a list that loads as it scrolls. */
+export const pagedHook = <Subject, Row, Cursor>(
+  service: Service<[Subject, Cursor?], Promise<Page<Row, Cursor>>>,
+) => {
+  const key = ++lastKey;
+  return function usePages(subject: Subject): PagedReading<Row> {
+    const collection = useCollection();
+    const { data, error, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery({
+      queryKey: [key, subject],
+      queryFn: ({ pageParam }) => service(collection, subject, pageParam as Cursor | undefined),
+      initialPageParam: undefined as Cursor | undefined,
+      getNextPageParam: (page) => page.next,
+      enabled: useIsFocused(),
+      placeholderData: keepPreviousData,
+      gcTime: 0,
+    });
+    return {
+      data: useMemo(() => data?.pages.flatMap((page) => page.rows), [data]),
+      error,
+      refetch,
+      loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+    };
+  };
+};
