@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { Button } from "../../components/button/Button";
 import { Field } from "../../components/fields/Field";
 import { PermissionNote } from "../../components/notice/PermissionNote";
