@@ -33,13 +33,14 @@ export const stockCurve = (
   current: Micrograms,
 ): StockPoint[] => {
   const points: StockPoint[] = [];
+  const changes = entries.filter((entry) => entry.kind !== "opening").sort((a, b) => a.at - b.at);
+  let next = 0;
   let stock = entries.find((entry) => entry.kind === "opening")?.amount ?? 0;
   moments.forEach((at, index) => {
     if (index === 0) points.push({ at, stock });
     stock = applyChange(stock, -(used[index] ?? 0));
     points.push({ at, stock });
-    for (const entry of entries) {
-      if (entry.at !== at || entry.kind === "opening") continue;
+    for (let entry = changes[next]; entry?.at === at; entry = changes[++next]) {
       stock = entry.kind === "set" ? entry.amount : applyChange(stock, entry.amount);
       points.push({ at, stock });
     }

@@ -1,6 +1,7 @@
 import { and, eq, gt, lte, sql, type SQL } from "drizzle-orm";
 import type { Db } from "../database";
 import type { Card } from "../database/records";
+import { statement, type Params } from "../database/statement";
 import { cards, sessions } from "../database/tables";
 import { likelyFirst } from "../rules/cellar";
 import { forecastWindowStart, type Usage } from "../rules/forecast";
@@ -9,7 +10,7 @@ import type { Instant } from "../rules/time";
 import type { Micrograms } from "../rules/weight";
 import type { Collection } from "./collection";
 import { readLedger } from "./ledger";
-import { rank } from "./ranking";
+import { mostSmokedIn } from "./pipe-views";
 
 export type CardRow = Usage &
   Pick<Card, "id" | "name" | "manufacturer" | "stockMode" | "packageSize" | "lowThreshold">;
@@ -17,24 +18,35 @@ export type CardRow = Usage &
 type RecentUse = Omit<Usage, "stock">;
 const UNUSED: RecentUse = { usedInWindow: 0, firstSession: null };
 
-/** Looks up what the forecast needs to know of each card, or of the one that `among` names. */
-export const readRecentUse = async (
-  db: Db,
-  now: Instant,
-  among?: SQL,
-): Promise<(cardId: string) => RecentUse> => {
-  const rows = await db
-    .select({
-      cardId: sessions.cardId,
-      usedInWindow: sql<Micrograms>`sum(${sessions.amount})`,
-      firstSession: sql<Instant>`(select min(started_at) from sessions own where own.card_id = sessions.card_id)`,
-    })
-    .from(sessions)
-    .where(and(among, gt(sessions.startedAt, forecastWindowStart(now)), lte(sessions.startedAt, now)))
-    .groupBy(sessions.cardId);
-  const byCard = new Map(rows.map(({ cardId, ...use }) => [cardId, use]));
-  return (cardId) => byCard.get(cardId) ?? UNUSED;
+type RecentUseQuery = (db: Db, now: Instant, params?: Params) => Promise<(cardId: string) => RecentUse>;
+
+/** Makes the query for what the forecast needs to know of each card, or of the one that `among` names. */
+export const recentUseAmong = (among?: SQL): RecentUseQuery => {
+  const uses = statement((db) =>
+    db
+      .select({
+        cardId: sessions.cardId,
+        usedInWindow: sql<Micrograms>`sum(${sessions.amount})`,
+        firstSession: sql<Instant>`(select min(started_at) from sessions own where own.card_id = sessions.card_id)`,
+      })
+      .from(sessions)
+      .where(
+        and(
+          among,
+          gt(sessions.startedAt, sql.placeholder("from")),
+          lte(sessions.startedAt, sql.placeholder("now")),
+        ),
+      )
+      .groupBy(sessions.cardId),
+  );
+  return async (db, now, params) => {
+    const rows = await uses(db).all({ ...params, from: forecastWindowStart(now), now });
+    const byCard = new Map(rows.map(({ cardId, ...use }) => [cardId, use]));
+    return (cardId) => byCard.get(cardId) ?? UNUSED;
+  };
 };
+
+const readRecentUse = recentUseAmong();
 
 /** Every card by name, with its recent use as of now. */
 export const listCards = ({ database, device }: Collection): Promise<CardRow[]> =>
@@ -51,17 +63,22 @@ export const listCards = ({ database, device }: Collection): Promise<CardRow[]> 
 /** Every card, with those that are likely to go into a pipe first. */
 export const cardChoices = async (collection: Collection, pipeId: string | null): Promise<CardRow[]> => {
   const favourites =
-    pipeId === null
-      ? []
-      : await collection.database.read((db) => rank(db, "card", eq(sessions.pipeId, pipeId), "use"));
+    pipeId === null ? [] : await collection.database.read((db) => mostSmokedIn(db, { pipeId }));
   return likelyFirst(
     await listCards(collection),
     favourites.map((card) => card.id),
   );
 };
 
+const cardById = statement((db) =>
+  db
+    .select()
+    .from(cards)
+    .where(eq(cards.id, sql.placeholder("cardId"))),
+);
+
 export const readCard = async (db: Db, cardId: string | null): Promise<Card | null> =>
-  cardId === null ? null : ((await db.select().from(cards).where(eq(cards.id, cardId)).get()) ?? null);
+  cardId === null ? null : ((await cardById(db).get({ cardId })) ?? null);
 
 export const findCard = ({ database }: Collection, cardId: string | null): Promise<Card | null> =>
   database.read((db) => readCard(db, cardId));

@@ -15,7 +15,7 @@ export type HistoryCursor = Pick<Session, "startedAt" | "seq">;
 /** A null name belongs to a deleted pipe or tobacco. `notes` is only their beginning. */
 export type HistoryRow = Pick<
   Session,
-  "id" | "seq" | "startedAt" | "endedAt" | "utcOffset" | "amount" | "rating" | "notes"
+  "id" | "seq" | "startedAt" | "utcOffset" | "amount" | "rating" | "notes"
 > & {
   pipeName: string | null;
   cardName: string | null;
@@ -27,7 +27,7 @@ export const historyPage = async (
   { pipeId, cardId, query = "", span }: HistoryFilter,
   after?: HistoryCursor,
 ): Promise<Page<HistoryRow, HistoryCursor>> => {
-  const { id, seq, startedAt, endedAt, utcOffset, amount, rating, notesKey } = sessions;
+  const { id, seq, startedAt, utcOffset, amount, rating, notesKey } = sessions;
   const notes = sql<string>`substr(${sessions.notes}, 1, 160)`;
   const matching = and(
     pipeId === undefined ? undefined : eq(sessions.pipeId, pipeId),
@@ -43,7 +43,6 @@ export const historyPage = async (
         id,
         seq,
         startedAt,
-        endedAt,
         utcOffset,
         amount,
         rating,

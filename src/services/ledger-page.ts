@@ -1,14 +1,26 @@
-import { and, desc, eq, lt } from "drizzle-orm";
+import { and, desc, eq, lt, sql } from "drizzle-orm";
 import type { StockEntry } from "../database/records";
-import { pipes, sessions, stockEntries } from "../database/tables";
+import { statement } from "../database/statement";
+import { pipes, sessions } from "../database/tables";
 import { applyChange, replay } from "../rules/stock";
 import type { LoggedStart } from "../rules/time";
 import type { Micrograms } from "../rules/weight";
 import type { Page } from "../types/page";
 import type { Collection } from "./collection";
-import { deductedAfter, ledgerOf, readAdditions, readBaseEntry } from "./ledger";
+import { deducted, ledgerOf, readBaseEntry, readEntries, since } from "./ledger";
 
 const PAGE_SIZE = 20;
+
+const drawnBefore = statement((db) => {
+  const { seq, id, amount, startedAt, utcOffset } = sessions;
+  return db
+    .select({ seq, id, amount, startedAt, utcOffset, pipeName: pipes.name })
+    .from(sessions)
+    .leftJoin(pipes, eq(pipes.id, sessions.pipeId))
+    .where(and(deducted, lt(seq, sql.placeholder("before"))))
+    .orderBy(desc(seq))
+    .limit(PAGE_SIZE + 1);
+});
 
 type Drawn = LoggedStart & {
   kind: "session";
@@ -25,19 +37,12 @@ export type LedgerLine = (StockEntry | Drawn) & { balance: Micrograms | null };
 export const ledgerPage = (
   { database }: Collection,
   cardId: string,
-  before?: number,
+  before = Number.MAX_SAFE_INTEGER,
 ): Promise<Page<LedgerLine, number>> =>
   database.read(async (db) => {
     const base = await readBaseEntry(db, cardId);
-    const additions = await readAdditions(db, base, before);
-    const { seq, id, amount, startedAt, utcOffset } = sessions;
-    const drawn = await db
-      .select({ seq, id, amount, startedAt, utcOffset, pipeName: pipes.name })
-      .from(sessions)
-      .leftJoin(pipes, eq(pipes.id, sessions.pipeId))
-      .where(and(deductedAfter(base), before === undefined ? undefined : lt(seq, before)))
-      .orderBy(desc(seq))
-      .limit(PAGE_SIZE + 1);
+    const additions = await readEntries(db, cardId, base.seq, before);
+    const drawn = await drawnBefore(db).all({ ...since(base), before });
 
     const steps = [...additions, ...drawn.map((row): Drawn => ({ ...row, kind: "session" }))].sort(
       (a, b) => a.seq - b.seq,
@@ -48,11 +53,7 @@ export const ledgerPage = (
     const lines: LedgerLine[] = [];
     let balance = base.amount;
     if (next === undefined) {
-      const settled = await db
-        .select()
-        .from(stockEntries)
-        .where(and(eq(stockEntries.cardId, cardId), lt(stockEntries.seq, base.seq)))
-        .orderBy(stockEntries.seq);
+      const settled = await readEntries(db, cardId, 0, base.seq);
       lines.push(...settled.map((entry) => ({ ...entry, balance: null })), { ...base, balance });
     } else {
       const earlier = additions.filter((entry) => entry.seq < next);

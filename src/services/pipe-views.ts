@@ -1,11 +1,12 @@
 import { eq, getTableColumns, sql } from "drizzle-orm";
 import type { Db } from "../database";
 import type { Pipe } from "../database/records";
+import { statement } from "../database/statement";
 import { pipePhotos, pipes, sessions } from "../database/tables";
 import { inRotationOrder, type Rest } from "../rules/rotation";
 import type { Instant } from "../rules/time";
 import type { Collection } from "./collection";
-import { rank, type Ranked } from "./ranking";
+import { ranking, type Ranked } from "./ranking";
 
 export type PipeRow = Rest &
   Pick<Pipe, "id" | "name" | "maker" | "shape" | "inRotation"> & { photo: string | null };
@@ -30,19 +31,27 @@ export const listPipes = async ({ database, device }: Collection): Promise<PipeR
 
 export type PipeRecord = Pipe & Rest & { photos: string[] };
 
-export const readPipe = async (db: Db, pipeId: string | null): Promise<PipeRecord | null> => {
-  if (pipeId === null) return null;
-  const pipe = await db
+const wanted = sql.placeholder("pipeId");
+const pipeById = statement((db) =>
+  db
     .select({ ...getTableColumns(pipes), lastSessionEnd })
     .from(pipes)
-    .where(eq(pipes.id, pipeId))
-    .get();
-  if (!pipe) return null;
-  const photos = await db
+    .where(eq(pipes.id, wanted)),
+);
+const photosOf = statement((db) =>
+  db
     .select({ fileName: pipePhotos.fileName })
     .from(pipePhotos)
-    .where(eq(pipePhotos.pipeId, pipeId))
-    .orderBy(pipePhotos.position);
+    .where(eq(pipePhotos.pipeId, wanted))
+    .orderBy(pipePhotos.position),
+);
+
+export const mostSmokedIn = ranking("card", eq(sessions.pipeId, wanted), "use");
+
+export const readPipe = async (db: Db, pipeId: string | null): Promise<PipeRecord | null> => {
+  const pipe = pipeId === null ? null : await pipeById(db).get({ pipeId });
+  if (!pipe) return null;
+  const photos = await photosOf(db).all({ pipeId });
   return { ...pipe, photos: photos.map((photo) => photo.fileName) };
 };
 
@@ -55,10 +64,9 @@ export const pipeDetails = ({ database }: Collection, pipeId: string): Promise<P
   database.read(async (db) => {
     const pipe = await readPipe(db, pipeId);
     if (!pipe) return null;
-    const ofPipe = eq(sessions.pipeId, pipeId);
     return {
       ...pipe,
-      sessionCount: await db.$count(sessions, ofPipe),
-      topCards: await rank(db, "card", ofPipe, "use"),
+      sessionCount: await db.$count(sessions, eq(sessions.pipeId, pipeId)),
+      topCards: await mostSmokedIn(db, { pipeId }),
     };
   });

@@ -1,5 +1,6 @@
 import { count, desc, eq, sql, type SQL } from "drizzle-orm";
 import type { Db } from "../database";
+import { statement, type Params } from "../database/statement";
 import { cards, pipes, sessions } from "../database/tables";
 import { t } from "../locales";
 import { nameOrderKey } from "../rules/search";
@@ -19,13 +20,7 @@ const SUBJECTS = {
   card: { table: cards, link: sessions.cardId },
 };
 
-/** The five pipes or tobaccos that lead among some sessions: by sessions, weight and name, or first by rating. */
-export const rank = (
-  db: Db,
-  subject: keyof typeof SUBJECTS,
-  among: SQL | undefined,
-  by: "use" | "rating",
-): Promise<Ranked[]> => {
+const leaders = (db: Db, subject: keyof typeof SUBJECTS, among: SQL | undefined, by: "use" | "rating") => {
   const { table, link } = SUBJECTS[subject];
   const totals = db
     .select({
@@ -55,4 +50,14 @@ export const rank = (
     .leftJoin(table, eq(table.id, totals.id))
     .orderBy(...(by === "rating" ? [desc(totals.rating), ...byUse] : byUse))
     .limit(5);
+};
+
+/** Makes the query for the five pipes or tobaccos that lead among some sessions: by count, weight and name, or first by rating. */
+export const ranking = (
+  subject: keyof typeof SUBJECTS,
+  among: SQL | undefined,
+  by: "use" | "rating",
+): ((db: Db, params: Params) => Promise<Ranked[]>) => {
+  const query = statement((db) => leaders(db, subject, among, by));
+  return (db, params) => query(db).all(params);
 };

@@ -6,7 +6,7 @@ import { toWallTime } from "../rules/time";
 import type { Micrograms } from "../rules/weight";
 import type { Collection } from "./collection";
 import { startedLocally } from "./local-span";
-import { rank, type Ranked } from "./ranking";
+import { ranking, type Ranked } from "./ranking";
 import { required } from "./refusal";
 
 export type Tally = Span & { sessions: number; used: Micrograms };
@@ -34,6 +34,10 @@ const tally = async (db: Db, spans: readonly Span[]): Promise<Tally[]> => {
   });
 };
 
+const inSpan = startedLocally(sql.placeholder("from"), sql.placeholder("to"));
+const topPipes = ranking("pipe", inSpan, "use");
+const topCards = ranking("card", inSpan, "use");
+
 /** The calendar period that lies `back` pages before the current one. */
 export const periodStatistics = (
   { database, device }: Collection,
@@ -45,7 +49,6 @@ export const periodStatistics = (
     const spanAt = (pages: number): Span => periodSpan(period, pages, now, device.locale.firstWeekday);
     const span = spanAt(back);
     const [previous, ...bars] = await tally(db, [spanAt(back + 1), ...barSpans(period, span)]);
-    const inSpan = startedLocally(span.from, span.to);
     return {
       ...span,
       period,
@@ -53,7 +56,7 @@ export const periodStatistics = (
       sessions: bars.reduce((sum, bar) => sum + bar.sessions, 0),
       used: bars.reduce((sum, bar) => sum + bar.used, 0),
       previous: required(previous),
-      topPipes: await rank(db, "pipe", inSpan, "use"),
-      topCards: await rank(db, "card", inSpan, "use"),
+      topPipes: await topPipes(db, span),
+      topCards: await topCards(db, span),
     };
   });

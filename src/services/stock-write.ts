@@ -1,6 +1,7 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Db } from "../database";
 import type { Card } from "../database/records";
+import { statement } from "../database/statement";
 import { cards } from "../database/tables";
 import { isLow, replay } from "../rules/stock";
 import type { Micrograms } from "../rules/weight";
@@ -13,15 +14,16 @@ export type CardStock = Pick<
   "id" | "stock" | "lowThreshold" | "stockMode" | "packageSize" | "createdAt"
 >;
 
-export const readCardStock = async (db: Db, cardId: string | null): Promise<CardStock | undefined> => {
-  if (cardId === null) return undefined;
+const stockById = statement((db) => {
   const { id, stock, lowThreshold, stockMode, packageSize, createdAt } = cards;
   return db
     .select({ id, stock, lowThreshold, stockMode, packageSize, createdAt })
     .from(cards)
-    .where(eq(id, cardId))
-    .get();
-};
+    .where(eq(id, sql.placeholder("cardId")));
+});
+
+export const readCardStock = async (db: Db, cardId: string | null): Promise<CardStock | undefined> =>
+  cardId === null ? undefined : stockById(db).get({ cardId });
 
 /**
  * Stores a card's stock once its ledger has changed, and gives it. `before` is the card as the transaction
