@@ -1,7 +1,14 @@
 import { defineConfig } from "@playwright/test";
 import { chromiumOptions } from "./scripts/chromium.cjs";
 
+process.env.DEV_SERVER_PORT ??= "18081";
+
 export default defineConfig({
+  webServer: {
+    command: `npm run -s dev -- --port ${process.env.DEV_SERVER_PORT}`,
+    port: Number(process.env.DEV_SERVER_PORT),
+    timeout: 120_000,
+  },
   testDir: "test/browser",
   globalSetup: "./test/browser/support/serve.ts",
   outputDir: "test-results/browser",
