@@ -18,6 +18,7 @@ module.exports = {
       small: ["0.875rem", "1.25rem"],
       body: ["1.0625rem", "1.5rem"],
       large: ["1.25rem", "1.625rem"],
+      longTitle: ["17px", "22px"],
       title: ["24px", "30px"],
       figure: ["40px", "48px"],
     },

@@ -4,8 +4,9 @@ html {
 }
 
 /* The transform makes the body the frame for the app's sheets too, which are fixed to it. */
-body {
-  margin: 0 auto;
+html > body {
+  height: calc(100% - 20px);
+  margin: 20px auto 0;
   transform: translateX(0);
 }
 
@@ -34,7 +35,8 @@ body {
 }
 
 #panel > button {
-  display: block;
+  position: absolute;
+  top: -20px;
   width: 100%;
   background: #000;
 }
@@ -64,7 +66,7 @@ body {
 
 #banners {
   position: absolute;
-  inset: 22px 8px auto;
+  inset: 64px 8px auto;
 }
 
 #banners p {

@@ -20,10 +20,10 @@ export const TimerStrip = ({ onPress }: Props): ReactNode => {
     state !== "idle" && (
       <Tap onPress={onPress} className="flex-row items-center gap-2 border-t-2 border-accent bg-panel px-4">
         <Icon name="timer" tone="accent" />
-        <Type size="small" className="grow">
+        <Type size="fixed" className="grow">
           {dotted(t("timer.title"), t(`timer.states.${state}`))}
         </Type>
-        <Type strong tone="accent" className="shrink-0">
+        <Type size="longTitle" strong tone="accent" className="shrink-0">
           {stopwatchText(seconds)}
         </Type>
       </Tap>

@@ -16,8 +16,7 @@ export type Locale = {
   decimalMark: DecimalMark;
   /** 0 for Sunday, 1 for Monday. */
   firstWeekday: number;
-  /** Null leaves it to the tag. */
-  uses24Hours: boolean | null;
+  uses24Hours: boolean;
   temperatureUnit: TemperatureUnit;
 };
 

@@ -29,14 +29,17 @@ const AXIS_STYLE: Record<Period, Style> = {
 
 const NEAR_DAYS = ["units.yesterday", "units.today", "units.tomorrow"] as const;
 
+const CLOCK_24 = { hourCycle: "h23", hour: "2-digit" } as const;
+const CLOCK_12 = { hourCycle: "h12" } as const;
+
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 const write = ({ tag, uses24Hours }: Locale, style: Style, wall: WallTime): string => {
   const key = `${tag} ${uses24Hours} ${style}`;
-  const hourCycle = uses24Hours === null ? undefined : uses24Hours ? "h23" : "h12";
+  const options: Intl.DateTimeFormatOptions = { ...STYLES[style], calendar: "gregory", timeZone: "UTC" };
   const formatter =
     formatters.get(key) ??
-    new Intl.DateTimeFormat(tag, { ...STYLES[style], hourCycle, calendar: "gregory", timeZone: "UTC" });
+    new Intl.DateTimeFormat(tag, { ...options, ...(options.hour && (uses24Hours ? CLOCK_24 : CLOCK_12)) });
   formatters.set(key, formatter);
   return formatter.format(wall);
 };
@@ -47,6 +50,8 @@ export type DateFormat = {
   /** "Today", "Mon, 1 Mar", or with the year when it is another one. */
   day: (wall: WallTime) => string;
   dayAndTime: (wall: WallTime) => string;
+  /** The day and time as they stand inside a sentence: "tomorrow, 18:15". */
+  midSentence: (wall: WallTime) => string;
   lastUse: (wall: WallTime | null) => string;
   periodTitle: (period: Period, span: Span) => string;
   barTitle: (period: Period, bar: Span) => string;
@@ -55,8 +60,10 @@ export type DateFormat = {
 
 export const dateFormat = (locale: Locale, today: WallTime): DateFormat => {
   const as = (style: Style, wall: WallTime): string => write(locale, style, wall);
+  const nearDay = (wall: WallTime): (typeof NEAR_DAYS)[number] | undefined =>
+    NEAR_DAYS[daysBetween(today, wall) + 1];
   const day = (wall: WallTime): string => {
-    const near = NEAR_DAYS[daysBetween(today, wall) + 1];
+    const near = nearDay(wall);
     if (near) return t(near);
     return as(
       new Date(wall).getUTCFullYear() === new Date(today).getUTCFullYear() ? "namedDay" : "date",
@@ -77,6 +84,7 @@ export const dateFormat = (locale: Locale, today: WallTime): DateFormat => {
     date: (wall) => as("date", wall),
     day,
     dayAndTime,
+    midSentence: (wall) => `${nearDay(wall) ? day(wall).toLowerCase() : day(wall)}, ${as("time", wall)}`,
     lastUse: (wall) => {
       if (wall === null) return t("pipes.neverUsed");
       const days = daysBetween(wall, today);

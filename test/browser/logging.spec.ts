@@ -129,7 +129,7 @@ test("a session is edited, logged again and deleted, with Undo", async ({ app })
   await expect(app.rows("session")).toHaveCount(1);
 
   await app.rows("session").click();
-  await app.tap("Delete session");
+  await app.tap("Delete");
   await expect(app.text("No sessions yet")).toBeVisible();
   await app.tap("Undo");
   await expect.poll(() => app.rowTexts("session")).toEqual(["Navy | 4.1 g | 16:00 · Bent"]);

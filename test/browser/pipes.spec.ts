@@ -29,7 +29,7 @@ test("the detail counts down, dries, and keeps the sessions of a deleted pipe", 
   await app.dev("enter", RESTING);
   await app.tap(/^Apple/);
   await expect(app.text("22:00")).toBeVisible();
-  await expect(app.text("Resting · Ready: Tomorrow, 17:00")).toBeVisible();
+  await expect(app.text("Resting · ready tomorrow, 17:00")).toBeVisible();
   await expect(app.text("1 session · rated 4")).toBeVisible();
   await app.tap("Mark as drying");
   await app.tap("48 hours");

@@ -4,7 +4,13 @@ import { View } from "react-native";
 import { IconButton } from "../button/IconButton";
 import { Input } from "./Input";
 
-type Props = { label: string; value: string; autoFocus?: boolean; onChange: (query: string) => void };
+type Props = {
+  label: string;
+  placeholder?: string;
+  value: string;
+  autoFocus?: boolean;
+  onChange: (query: string) => void;
+};
 
 export const SearchBox = ({ onChange, ...input }: Props): ReactNode => {
   const { t } = useTranslation();
@@ -12,7 +18,7 @@ export const SearchBox = ({ onChange, ...input }: Props): ReactNode => {
     <View className="px-4 pb-3">
       <Input
         {...input}
-        placeholder={input.label}
+        placeholder={input.placeholder ?? t("common.search")}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}

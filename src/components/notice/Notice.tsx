@@ -14,7 +14,7 @@ export const Notice = ({ title, message, icon, picture, children }: Props): Reac
         <Icon name={icon} size={48} />
       </View>
     )}
-    <Type size="large" strong className="text-center">
+    <Type size="large" strong role="heading" className="text-center uppercase">
       {title}
     </Type>
     <Type tone="muted" className="text-center">

@@ -33,7 +33,7 @@ export const Frame = ({ header, actions, failure, aboveTabs, children }: Props):
           {header}
           <View className="flex-1">{children}</View>
           {Boolean(actions) && (
-            <View className={`gap-2 px-4 ${aboveTabs ? "py-2" : "border-t-2 border-line py-3"}`}>
+            <View className={`gap-2 border-t-2 px-4 ${aboveTabs ? "border-briar py-2" : "border-line py-3"}`}>
               <Warning>{failure}</Warning>
               <ButtonRow>{actions}</ButtonRow>
             </View>

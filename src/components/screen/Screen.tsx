@@ -14,7 +14,12 @@ type Props = {
   kind?: "tab" | "page" | "editor";
   aside?: ReactNode;
   /** A search that opens from the header. Its query is null while it is closed. */
-  search?: { label: string; query: string | null; onChange: (query: string | null) => void };
+  search?: {
+    label: string;
+    placeholder?: string;
+    query: string | null;
+    onChange: (query: string | null) => void;
+  };
   tools?: ReactNode;
   actions?: ReactNode;
   failure?: string | null;
@@ -62,7 +67,13 @@ export const Screen = ({
   return (
     <Frame header={header} aboveTabs={kind === "tab"} {...bar}>
       {search && search.query !== null && (
-        <SearchBox autoFocus label={search.label} value={search.query} onChange={search.onChange} />
+        <SearchBox
+          autoFocus
+          label={search.label}
+          placeholder={search.placeholder}
+          value={search.query}
+          onChange={search.onChange}
+        />
       )}
       {children}
       <ToastView overForm={kind === "editor"} />

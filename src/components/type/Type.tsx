@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 
-const SIZES = {
-  small: "text-small",
-  body: "text-body",
-  large: "text-large",
-  // These keep their size under large system text: bars and chart axes have no room to grow, and a figure no need.
-  figure: "text-figure",
+const SCALING = { small: "text-small", body: "text-body", large: "text-large" };
+/** These keep their size under large system text: bars and chart axes have no room to grow, and a figure no need. */
+const FIXED = {
   fixed: "text-fixed",
+  longTitle: "text-longTitle",
   title: "text-title",
+  figure: "text-figure",
 };
+const SIZES = { ...SCALING, ...FIXED };
 
 const TONES = {
   text: "text-text",
@@ -25,8 +25,8 @@ type Props = TextProps & { size?: keyof typeof SIZES; tone?: Tone; strong?: bool
 /** All of the app's text. */
 export const Type = ({ size = "body", tone = "text", strong, className = "", ...rest }: Props): ReactNode => (
   <Text
-    allowFontScaling={size !== "fixed" && size !== "title" && size !== "figure"}
-    className={`shrink ${strong ? "font-strong" : "font-regular"} ${SIZES[size]} ${TONES[tone]} ${className}`}
+    allowFontScaling={size in SCALING}
+    className={`min-w-0 shrink ${strong ? "font-strong" : "font-regular"} ${SIZES[size]} ${TONES[tone]} ${className}`}
     {...rest}
   />
 );

@@ -39,9 +39,7 @@ export const SystemDateTimeInput = ({ label, value, latest, onChange }: DateTime
       />
       <Button
         label={dates.time(value)}
-        onPress={() =>
-          DateTimePickerAndroid.open({ ...picker, mode: "time", is24Hour: locale.uses24Hours ?? undefined })
-        }
+        onPress={() => DateTimePickerAndroid.open({ ...picker, mode: "time", is24Hour: locale.uses24Hours })}
       />
     </ButtonRow>
   );

@@ -9,7 +9,8 @@ export const systemLocale = (): Locale => {
     decimalMark: decimalSeparator === "," ? "," : ".",
     // Expo counts Sunday as 1.
     firstWeekday: firstWeekday ? firstWeekday - 1 : 1,
-    uses24Hours: uses24hourClock,
+    uses24Hours:
+      uses24hourClock ?? !new Intl.DateTimeFormat(languageTag, { hour: "numeric" }).resolvedOptions().hour12,
     temperatureUnit: temperatureUnit ?? "celsius",
   };
 };

@@ -17,6 +17,7 @@ export const common = {
   undo: "Undo",
   undone: "Undone.",
   chooseFromList: "{{label}}: choose from the list",
+  search: "Search",
   clearSearch: "Clear search",
   closeSearch: "Close search",
   noMatches: "Nothing matches",

@@ -12,7 +12,7 @@ export const pipes = {
   soonestReady: "Ready soonest",
   status: { ready: "Ready", resting: "Resting", drying: "Drying" },
   restingLeft: "Resting {{time}} left",
-  readyAt: "Ready: {{when}}",
+  readyAt: "ready {{when}}",
   restProgress: "Rest so far",
   neverUsed: "never used",
   usedToday: "used today",

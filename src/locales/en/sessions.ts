@@ -3,7 +3,6 @@ export const sessions = {
   log: "Log session",
   edit: "Edit session",
   again: "Log again",
-  delete: "Delete session",
   search: "Search notes",
   emptyTitle: "No sessions yet",
   emptyMessage: "Each bowl that you log starts its pipe’s rest and comes off the stock.",

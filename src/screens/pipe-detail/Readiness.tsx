@@ -27,7 +27,7 @@ export const Readiness = ({ pipe }: Props): ReactNode => {
     const lastUse = dates.lastUse(pipe.lastSessionEnd === null ? null : dates.here(pipe.lastSessionEnd));
     return <Figure value={t("pipes.status.ready")} caption={dotted(retired, lastUse)} />;
   }
-  const ends = t("pipes.readyAt", { when: dates.dayAndTime(dates.here(readyAt(pipe))) });
+  const ends = t("pipes.readyAt", { when: dates.midSentence(dates.here(readyAt(pipe))) });
   return (
     <View className="gap-2">
       <Figure value={sixties(minutes)} caption={dotted(retired, t(`pipes.status.${status}`), ends)} />

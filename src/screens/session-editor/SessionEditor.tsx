@@ -67,6 +67,15 @@ const SessionForm = ({
 
   return (
     <EditorScreen title={title} form={form}>
+      {id !== undefined && (
+        <ButtonRow>
+          <Button
+            label={t("sessions.again")}
+            onPress={() => navigation.replace("SessionEditor", { repeat: id })}
+          />
+          <Button kind="destructive" label={t("common.delete")} onPress={() => attempt(() => remove(id))} />
+        </ButtonRow>
+      )}
       <DrawFields control={form.control} draft={draft} request={route.params} />
       <ChoiceField
         control={form.control}
@@ -76,15 +85,6 @@ const SessionForm = ({
         optional
       />
       <Extras form={form} />
-      {id !== undefined && (
-        <ButtonRow>
-          <Button
-            label={t("sessions.again")}
-            onPress={() => navigation.replace("SessionEditor", { repeat: id })}
-          />
-          <Button kind="destructive" label={t("sessions.delete")} onPress={() => attempt(() => remove(id))} />
-        </ButtonRow>
-      )}
     </EditorScreen>
   );
 };

@@ -22,7 +22,11 @@ export const Sessions = (): ReactNode => {
     <Screen
       kind="tab"
       title={t("sessions.title")}
-      search={empty ? undefined : { label: t("sessions.search"), query, onChange: setQuery }}
+      search={
+        empty
+          ? undefined
+          : { label: t("sessions.search"), placeholder: t("sessions.search"), query, onChange: setQuery }
+      }
       actions={
         (query === null || empty) && (
           <>

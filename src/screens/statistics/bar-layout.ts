@@ -35,7 +35,7 @@ export const layOutBars = (bars: readonly Bar[], width: number): Layout => {
   });
 
   const filled = placed.filter((bar) => bar.value > 0);
-  const labelled = filled.every((bar) => widthOf(bar.text) < slot)
+  const labelled = filled.every((bar) => widthOf(bar.text) + CHARACTER * 0.75 < slot)
     ? filled
     : filled.filter((bar) => bar.value === peak).slice(0, 1);
   const widestAxis = Math.max(...bars.map((bar) => widthOf(bar.axis)));
