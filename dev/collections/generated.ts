@@ -70,7 +70,7 @@ export const generateCollection = async ({ database, device }: Collection, size:
     const dimensions = { lengthMm: 140, weightG: 45, bowlDepthMm: 38, chamberMm: 20, bowlSize: null };
     const rest = { restHours: 24, inRotation: true, dryingUntil: null, updatedAt: createdAt };
     return {
-      ...record(`${shape} ${index + 1}`),
+      ...record(index === 0 ? "Favourite" : `${shape} ${index + 1}`),
       ...dimensions,
       ...rest,
       shape,
@@ -84,7 +84,7 @@ export const generateCollection = async ({ database, device }: Collection, size:
     const { blend, manufacturer, cut, strength, moisture } = any(catalog);
     const stock = { packageSize: TIN, stock: TIN, lowThreshold: DEFAULT_LOW_THRESHOLD };
     return {
-      ...record(`${blend} ${index + 1}`),
+      ...record(index === 0 ? "First Favourite" : `${blend} ${index + 1}`),
       ...stock,
       catalogId: null,
       manufacturer,
