@@ -3,11 +3,12 @@ import { IBMPlexMono_600SemiBold } from "@expo-google-fonts/ibm-plex-mono/600Sem
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
+import { I18nextProvider } from "react-i18next";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Failure } from "../components/notice/Failure";
 import { Frame } from "../components/screen/Frame";
 import type { Device } from "../device";
-import { t } from "../locales";
+import { i18n, t } from "../locales";
 import { isFromNewerApp } from "../services/open-collection";
 import { COLORS } from "../theme";
 import "../theme/global.css";
@@ -28,19 +29,21 @@ export const App = ({ device }: Props): ReactNode => {
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={GROUND}>
       <StatusBar style="light" />
       {(fontsLoaded || fontError) && (
-        <ErrorBoundary>
-          {collection && <OpenApp collection={collection} />}
-          {error && (
-            <Frame>
-              <Failure
-                title={t("errors.openTitle")}
-                message={message}
-                detail={error.message}
-                onRetry={retry}
-              />
-            </Frame>
-          )}
-        </ErrorBoundary>
+        <I18nextProvider i18n={i18n}>
+          <ErrorBoundary>
+            {collection && <OpenApp collection={collection} />}
+            {error && (
+              <Frame>
+                <Failure
+                  title={t("errors.openTitle")}
+                  message={message}
+                  detail={error.message}
+                  onRetry={retry}
+                />
+              </Frame>
+            )}
+          </ErrorBoundary>
+        </I18nextProvider>
       )}
     </SafeAreaProvider>
   );

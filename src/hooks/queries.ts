@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, replaceEqualDeep, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useId, useMemo, useState } from "react";
 import type { Page } from "../types/page";
 import { useCollection, type Service } from "./collection";
@@ -13,6 +13,14 @@ type Options = {
   followsClock?: boolean;
   /** Forget the answer with its screen, so that an old one is never shown first. */
   transient?: boolean;
+};
+
+/** Records that did not change keep their identity wherever they moved to, so that their rows are not drawn again. */
+const keepUnchanged = (before: unknown, after: unknown): unknown => {
+  if (!Array.isArray(before) || !Array.isArray(after)) return replaceEqualDeep(before, after);
+  const known = new Map(before.map((row: { id: string }) => [row.id, row]));
+  const rows = after.map((row: { id: string }) => replaceEqualDeep(known.get(row.id), row));
+  return rows.length === before.length && rows.every((row, index) => row === before[index]) ? before : rows;
 };
 
 let lastKey = 0;
@@ -30,6 +38,7 @@ export const readingHook = <Args extends unknown[], Data>(
       queryFn: () => service(collection, ...args),
       enabled: useIsFocused(),
       placeholderData: keepPreviousData,
+      structuralSharing: keepUnchanged,
       meta: options,
       ...(options.transient && { gcTime: 0 }),
     });

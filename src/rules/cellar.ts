@@ -47,5 +47,7 @@ export const likelyFirst = <Card extends Shelved & { id: string }>(
     const favoured = favourites.indexOf(card.id);
     return favoured >= 0 ? favoured : favourites.length + (card.usedInWindow > 0 ? 0 : 1);
   };
-  return [...byName].sort((a, b) => place(a) - place(b));
+  const groups = Array.from({ length: favourites.length + 3 }, (): Card[] => []);
+  for (const card of byName) groups[place(card)]?.push(card);
+  return groups.flat();
 };

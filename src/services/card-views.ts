@@ -1,6 +1,7 @@
 import { and, eq, gt, lte, sql, type SQL } from "drizzle-orm";
 import type { Db } from "../database";
 import type { Card } from "../database/records";
+import { selectAll } from "../database/select-all";
 import { statement, type Params } from "../database/statement";
 import { cards, sessions } from "../database/tables";
 import { likelyFirst } from "../rules/cellar";
@@ -52,10 +53,12 @@ const readRecentUse = recentUseAmong();
 export const listCards = ({ database, device }: Collection): Promise<CardRow[]> =>
   database.read(async (db) => {
     const { id, name, manufacturer, stockMode, packageSize, stock, lowThreshold } = cards;
-    const rows = await db
-      .select({ id, name, manufacturer, stockMode, packageSize, stock, lowThreshold })
-      .from(cards)
-      .orderBy(cards.nameKey);
+    const rows = await selectAll(
+      db,
+      cards,
+      { id, name, manufacturer, stockMode, packageSize, stock, lowThreshold },
+      cards.nameKey,
+    );
     const recentUse = await readRecentUse(db, device.clock.now());
     return rows.map((row) => Object.assign(row, recentUse(row.id)));
   });

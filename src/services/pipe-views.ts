@@ -1,6 +1,7 @@
 import { eq, getTableColumns, sql } from "drizzle-orm";
 import type { Db } from "../database";
 import type { Pipe } from "../database/records";
+import { selectAll } from "../database/select-all";
 import { statement } from "../database/statement";
 import { pipePhotos, pipes, sessions } from "../database/tables";
 import { inRotationOrder, type Rest } from "../rules/rotation";
@@ -21,10 +22,12 @@ const photo = sql<
 export const listPipes = async ({ database, device }: Collection): Promise<PipeRow[]> => {
   const { id, name, maker, shape, inRotation, restHours, dryingUntil } = pipes;
   const byName = await database.read((db) =>
-    db
-      .select({ id, name, maker, shape, inRotation, restHours, dryingUntil, lastSessionEnd, photo })
-      .from(pipes)
-      .orderBy(pipes.nameKey),
+    selectAll(
+      db,
+      pipes,
+      { id, name, maker, shape, inRotation, restHours, dryingUntil, lastSessionEnd, photo },
+      pipes.nameKey,
+    ),
   );
   return inRotationOrder(byName, device.clock.now());
 };

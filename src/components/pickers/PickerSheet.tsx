@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useState, type ReactElement, type ReactNode } from "react";
 import type { Reading } from "../../hooks/queries";
 import { useSearch } from "../../hooks/search";
 import { Button } from "../button/Button";
@@ -36,27 +36,29 @@ export const PickerSheet = <Row extends { id: string }>({
 }: Props<Row>): ReactNode => {
   const [query, setQuery] = useState<string | null>(null);
   const rows = useSearch(reading.data ?? NONE, query, texts);
-  const closing =
-    <Args extends unknown[]>(action: (...args: Args) => void) =>
-    (...args: Args): void => {
+  const pick = useCallback(
+    (id: string) => {
       onClose();
-      action(...args);
-    };
+      onPick(id);
+    },
+    [onClose, onPick],
+  );
   const actions = extras.map(({ label, onPress }) => (
-    <Button key={label} label={label} onPress={closing(onPress)} />
+    <Button
+      key={label}
+      label={label}
+      onPress={() => {
+        onClose();
+        onPress();
+      }}
+    />
   ));
   const empty = query ? <NoMatches /> : <Notice title={words.emptyTitle} message={words.emptyMessage} />;
   return (
     <Sheet title={words.title} actions={actions} onClose={onClose}>
       <SearchBox label={words.search} value={query ?? ""} onChange={setQuery} />
       {reading.data ? (
-        <List
-          rows={rows}
-          keyOf={idOf}
-          subject={query}
-          row={(each) => row(each, closing(onPick))}
-          empty={empty}
-        />
+        <List rows={rows} keyOf={idOf} subject={query} row={(each) => row(each, pick)} empty={empty} />
       ) : (
         <Pending reading={reading} />
       )}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { memo, useCallback, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CardItem, cardTexts } from "../../components/card-item/CardItem";
@@ -24,7 +24,7 @@ import type { Navigation } from "../../types/routes";
 
 type Props = { cards: CardRow[]; query: string | null };
 
-export const Cellar = ({ cards, query }: Props): ReactNode => {
+export const Cellar = memo(({ cards, query }: Props): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const amounts = useAmounts();
@@ -68,4 +68,4 @@ export const Cellar = ({ cards, query }: Props): ReactNode => {
       empty={<NoMatches />}
     />
   );
-};
+});
