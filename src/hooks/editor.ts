@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import type { FieldValues } from "react-hook-form";
 import { t } from "../locales";
 import type { Navigation } from "../types/routes";
@@ -20,6 +20,12 @@ export const useEditor = <Values extends FieldValues, Input>(
   const navigation = useNavigation<Navigation>();
   const { ask } = useFeedback();
   const finished = useRef(false);
+
+  // A save that ends after the editor was closed must not go back a second time.
+  useEffect(() => {
+    finished.current = false;
+    return () => void (finished.current = true);
+  }, []);
 
   const finish: Finish = (go = navigation.goBack) => {
     if (finished.current) return;

@@ -4,7 +4,7 @@ import { useId, useMemo, useState } from "react";
 import type { Page } from "../types/page";
 import { useCollection, type Service } from "./collection";
 
-/** `data` is undefined until the first answer. */
+/** `data` is undefined until the first answer, and after a failure: an outdated figure is never left standing. */
 export type Reading<Data> = { data: Data | undefined; error: Error | null; refetch: () => unknown };
 export type PagedReading<Row> = Reading<Row[]> & { loadMore: () => void };
 
@@ -33,7 +33,7 @@ export const readingHook = <Args extends unknown[], Data>(
   const key = ++lastKey;
   return function useReading(...args: Args): Reading<Data> {
     const collection = useCollection();
-    return useQuery({
+    const { data, error, refetch } = useQuery({
       queryKey: [key, ...args],
       queryFn: () => service(collection, ...args),
       enabled: useIsFocused(),
@@ -42,6 +42,7 @@ export const readingHook = <Args extends unknown[], Data>(
       meta: options,
       ...(options.transient && { gcTime: 0 }),
     });
+    return { data: error ? undefined : data, error, refetch };
   };
 };
 
@@ -75,7 +76,7 @@ export const pagedHook = <Subject, Row, Cursor>(
       gcTime: 0,
     });
     return {
-      data: useMemo(() => data?.pages.flatMap((page) => page.rows), [data]),
+      data: useMemo(() => (error ? undefined : data?.pages.flatMap((page) => page.rows)), [data, error]),
       error,
       refetch,
       loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),

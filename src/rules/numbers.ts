@@ -11,12 +11,18 @@ const GROUPED: Record<DecimalMark, RegExp> = {
   ",": /^[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/,
 };
 
+/** Arabic and Persian keypads type their own digits and decimal mark. */
+const inLatinDigits = (text: string): string =>
+  text
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace("\u066b", ".");
+
 /**
  * Reads a typed number, or gives null. Either mark may be the decimal one;
  * only what could be a thousands mark is read by the locale's `mark`.
  */
 export const parseNumber = (text: string, mark: DecimalMark): number | null => {
-  const trimmed = text.trim();
+  const trimmed = inLatinDigits(text.trim());
   const negative = /^[-−]/.test(trimmed);
   const unsigned = negative ? trimmed.slice(1) : trimmed;
   const plain = GROUPED[mark].test(unsigned) ? unsigned.replaceAll(mark === "." ? "," : ".", "") : unsigned;

@@ -3,7 +3,7 @@ import type { Db } from "../database";
 import type { StockEntry } from "../database/records";
 import { stockEntries } from "../database/tables";
 import { MAX } from "../rules/limits";
-import { measure, type Quantity } from "../rules/stock";
+import { measure, rescaled, type Quantity } from "../rules/stock";
 import type { Instant } from "../rules/time";
 import type { Micrograms } from "../rules/weight";
 import type { Collection } from "./collection";
@@ -57,6 +57,6 @@ export const removeEntry = (collection: Collection, seq: number): Promise<StockC
 export const reinstateEntry = (collection: Collection, entry: StockEntry): Promise<void> =>
   writeStock(collection, async (db, settle) => {
     const card = required(await readCardStock(db, entry.cardId));
-    await db.insert(stockEntries).values(entry);
+    await db.insert(stockEntries).values({ ...entry, amount: rescaled(entry, card.packageSize) });
     await settle(card);
   });

@@ -18,7 +18,7 @@ export type SessionRequest = {
 type EditorRequest = { id?: string; pickFor?: "SessionEditor" | "Drying" };
 
 /** The record that an editor has just added for a form's picker. */
-type Added = { addedPipeId?: string; addedCardId?: string };
+type Added = { added?: { pipeId?: string; cardId?: string } };
 
 export type TabRoutes = { Pipes: undefined; Tobacco: undefined; Sessions: undefined; Statistics: undefined };
 

@@ -22,7 +22,7 @@ test("the list totals, sorts, filters and searches, and its forecast follows the
   await app.tap("Order: By name");
   await expect.poll(() => names(app)).toEqual(["Navy", "Éclat", "Gone"]);
   await expect(app.text("≈ 120 days left")).toBeVisible();
-  await expect(app.text("Early estimate")).toBeVisible();
+  await expect(app.text("(early estimate)")).toBeVisible();
   await app.dev("moveClock", 720 * HOUR);
   await expect(app.text("No forecast yet")).toHaveCount(2);
 

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import {
   failureText,
@@ -10,7 +10,8 @@ import {
 } from "../../hooks/feedback";
 import { Dialog, type OpenQuestion } from "./Dialog";
 
-const TOAST_MS = 8000;
+/** Long enough to read it and, where there is an Undo, to think again. */
+const showingTime = ({ message, undo }: Toast): number => (undo ? 7000 : 1500) + message.length * 60;
 
 type Props = { children: ReactNode };
 
@@ -18,10 +19,12 @@ export const FeedbackProvider = ({ children }: Props): ReactNode => {
   const [question, setQuestion] = useState<OpenQuestion<unknown> | null>(null);
   const [toast, setToast] = useState<Toast | null>(null);
 
+  const cancelOpen = useRef<() => void>(null);
+
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(() => setToast(null), TOAST_MS);
+    const timeout = setTimeout(() => setToast(null), showingTime(toast));
     return () => clearTimeout(timeout);
   }, [toast]);
 
@@ -34,6 +37,8 @@ export const FeedbackProvider = ({ children }: Props): ReactNode => {
             setQuestion(null);
             resolve(answer as Answer | null);
           };
+          cancelOpen.current?.();
+          cancelOpen.current = () => resolve(null);
           setQuestion({ ...asked, onAnswer });
         }),
       attempt: (action) => {

@@ -62,6 +62,7 @@ export const AmountField = <Values extends FieldValues, Parsed>({
               label={label}
               inputMode="decimal"
               selectTextOnFocus
+              autoFocus={amount.text === ""}
               centred={amount.counted}
               value={amount.text}
               onChangeText={(text) => change({ ...amount, text }, true)}

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal } from "react-native";
@@ -14,12 +15,13 @@ type Props = {
   onClose: () => void;
 };
 
-/** A choice or a small form over the whole screen. It shows for as long as it is mounted. */
+/** A choice or a small form over the whole screen. It shows while it is mounted and its screen is in view. */
 export const Sheet = ({ title, onClose, ...frame }: Props): ReactNode => {
   const { t } = useTranslation();
   const close = <IconButton icon="close" label={t("common.close")} onPress={onClose} />;
   return (
     <Modal
+      visible={useIsFocused()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,5 +1,6 @@
 export const common = {
   appName: "Briarwise",
+  added: "Added {{name}}.",
   back: "Back",
   cancel: "Cancel",
   close: "Close",

@@ -18,7 +18,7 @@ export const tobacco = {
   underADay: "Less than a day left",
   noForecast: "No forecast yet",
   empty: "Empty",
-  early: "Early estimate",
+  early: "(early estimate)",
   earlyHint: "Early estimate: the first session is under 30 days old, so it may run out sooner.",
   forecast: "Forecast",
   runsOut: "Runs out",

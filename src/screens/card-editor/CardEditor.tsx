@@ -10,6 +10,7 @@ import { Section } from "../../components/section/Section";
 import { Caption } from "../../components/type/Caption";
 import { useAddCard, useCardToEdit, useDeleteCard, useEditCard } from "../../hooks/cards";
 import { useEditor } from "../../hooks/editor";
+import { useFeedback } from "../../hooks/feedback";
 import { useDecimalMark } from "../../hooks/format";
 import { useSettings } from "../../hooks/settings";
 import { CUTS } from "../../rules/tobacco-kinds";
@@ -30,6 +31,7 @@ const CardForm = ({
   const { t } = useTranslation();
   const mark = useDecimalMark();
   const { unit } = useSettings();
+  const { toast } = useFeedback();
   const addCard = useAddCard();
   const editCard = useEditCard();
   const deleteCard = useDeleteCard();
@@ -40,10 +42,9 @@ const CardForm = ({
     values: cardValues(card ?? blend, unit, mark),
     save: async (input, finish) => {
       if (card) return editCard(card.id, changesTo({ ...card, quantity: null }, input)).then(() => finish());
-      const addedCardId = await addCard(input);
-      finish(() =>
-        pickFor ? navigation.popTo(pickFor, { addedCardId }, { merge: true }) : navigation.popToTop(),
-      );
+      const added = { cardId: await addCard(input) };
+      toast({ message: t("common.added", { name: input.name }) });
+      finish(() => (pickFor ? navigation.popTo(pickFor, { added }, { merge: true }) : navigation.popToTop()));
     },
   });
   const { control } = form;

@@ -25,7 +25,7 @@ export const CatalogEntry = ({ route, navigation }: ScreenProps<"CatalogEntry">)
   const blend = { ...entry, catalogId: entry.id, name: entry.blend };
   const takeHeld = (id: string): void =>
     pickFor
-      ? navigation.popTo(pickFor, { addedCardId: id }, { merge: true })
+      ? navigation.popTo(pickFor, { added: { cardId: id } }, { merge: true })
       : navigation.navigate("CardDetail", { id });
   const action = heldId ? (
     <Button

@@ -31,7 +31,7 @@ export const Drying = ({ route }: ScreenProps<"Drying">): ReactNode => {
   const mark = useDecimalMark();
   const estimateDrying = useEstimateDrying();
   const [minutes, setMinutes] = useState<number | null>(null);
-  const { addedCardId } = route.params;
+  const { added } = route.params;
 
   const { control, change, getValues, subscribe, submit, failure } = useSavingForm({
     schema: dryingForm(mark),
@@ -46,7 +46,7 @@ export const Drying = ({ route }: ScreenProps<"Drying">): ReactNode => {
   const card = useCard(field.value).data;
 
   useEffect(() => subscribe({ formState: { values: true }, callback: () => setMinutes(null) }), [subscribe]);
-  useEffect(() => void (addedCardId && change("cardId", addedCardId)), [addedCardId, change]);
+  useEffect(() => void (added?.cardId && change("cardId", added.cardId)), [added, change]);
   useEffect(() => {
     if (!card) return;
     change("cut", card.cut);

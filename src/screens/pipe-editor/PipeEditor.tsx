@@ -13,6 +13,7 @@ import { EditorScreen } from "../../components/screen/EditorScreen";
 import { Section } from "../../components/section/Section";
 import { Toggle } from "../../components/toggle/Toggle";
 import { useEditor } from "../../hooks/editor";
+import { useFeedback } from "../../hooks/feedback";
 import { useAmounts, useDecimalMark } from "../../hooks/format";
 import { usePhotoTaker } from "../../hooks/photos";
 import { useAddPipe, useDeletePipe, useEditPipe, usePipeToEdit } from "../../hooks/pipes";
@@ -43,6 +44,7 @@ const PipeForm = ({
   const mark = useDecimalMark();
   const amounts = useAmounts();
   const settings = useSettings();
+  const { toast } = useFeedback();
   const taker = usePhotoTaker();
   const addPipe = useAddPipe();
   const editPipe = useEditPipe();
@@ -55,8 +57,9 @@ const PipeForm = ({
     ready: taker.idle,
     save: async (input, finish) => {
       if (pipe) return editPipe(pipe.id, changesTo(pipe, input)).then(() => finish());
-      const addedPipeId = await addPipe(input);
-      finish(pickFor && (() => navigation.popTo(pickFor, { addedPipeId }, { merge: true })));
+      const added = { pipeId: await addPipe(input) };
+      toast({ message: t("common.added", { name: input.name }) });
+      finish(pickFor && (() => navigation.popTo(pickFor, { added }, { merge: true })));
     },
   });
   const { control } = form;

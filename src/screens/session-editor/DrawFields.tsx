@@ -22,7 +22,7 @@ type Props = {
 
 /** Pipe, tobacco, amount and start, with what they would do to the stock. */
 export const DrawFields = ({ control, draft, request }: Props): ReactNode => {
-  const { id = null, addedPipeId, addedCardId } = request;
+  const { id = null, added } = request;
   const { t } = useTranslation();
   const mark = useDecimalMark();
   const amounts = useAmounts();
@@ -31,8 +31,10 @@ export const DrawFields = ({ control, draft, request }: Props): ReactNode => {
   const cardField = useController({ control, name: "cardId" });
   const { value: pipeId, onChange: pickPipe } = pipeField.field;
   const { value: cardId, onChange: pickCard } = cardField.field;
-  useEffect(() => void (addedPipeId && pickPipe(addedPipeId)), [addedPipeId, pickPipe]);
-  useEffect(() => void (addedCardId && pickCard(addedCardId)), [addedCardId, pickCard]);
+  useEffect(() => {
+    if (added?.pipeId) pickPipe(added.pipeId);
+    if (added?.cardId) pickCard(added.cardId);
+  }, [added, pickPipe, pickCard]);
 
   const [portion, startedAt, minutes] = useWatch({ control, name: ["portion", "startedAt", "duration"] });
   const { shape } = useMemo(() => sessionDrawForm(mark), [mark]);
