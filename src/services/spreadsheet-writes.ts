@@ -15,6 +15,7 @@ import type { Lined } from "../spreadsheets/table";
 import type { CardRow } from "../spreadsheets/tobacco-rows";
 import type { Settings } from "../validation/settings";
 import { readLedger, takeSeq } from "./ledger";
+import { required } from "./refusal";
 import { requireWithinLimit } from "./stock-entries";
 
 /** An import's open transaction. */
@@ -131,11 +132,19 @@ export const insertSessions = async (writing: Writing, plan: SessionsPlan, pace:
   if (plan.adding.length === 0) return;
   const newIds = await insertNamed(writing, plan, between(pace, 0, 0.05));
   const idOf = (link: Link | null): string | null => link && (link.id ?? newIds.get(link) ?? null);
+  // Ids in order fill their index page by page, where random ones would rewrite most of it with each batch.
+  const ids: string[] = [];
+  await eachPaced(
+    plan.adding,
+    () => pace(0.05),
+    () => ids.push(writing.newId()),
+  );
+  ids.sort();
   const first = await takeSeq(writing.db, plan.adding.length);
   await insertAs(writing.db, sessions, plan.adding, between(pace, 0.05, 1), (row, index) => ({
     ...row,
     seq: first + index,
-    id: writing.newId(),
+    id: required(ids[index]),
     pipeId: idOf(row.pipe),
     cardId: idOf(row.tobacco),
     countedIn: "import" as const,

@@ -13,6 +13,7 @@ const called = (names: string, dimension?: Dimension): FieldRule => ({
 });
 
 const NOTES = called("notes, note, comments, comment, remarks, remark");
+const UNIT = called("unit, units, weight unit");
 
 const PIPES = {
   name: called("name, pipe name, pipe, pipes, model"),
@@ -43,6 +44,11 @@ const TOBACCO = {
   moisture: called("moisture"),
   container: called("container, container type"),
   finished: called("finished"),
+  packageSize: called(
+    "package size, tin size, pack size, size, tin weight, weight per tin, size per tin, per tin, pouch size",
+    "weight",
+  ),
+  unit: UNIT,
   stock: called(
     `overall total, overall total weight, overall weight, stock, total stock, total weight, total, in stock,
      current stock, stock weight, remaining, weight remaining, weight left, amount left, left, on hand,
@@ -53,10 +59,6 @@ const TOBACCO = {
     `total tins, tins, no of tins, number of tins, of tins, tin count, tin qty, stock tins, quantity tins,
      qty tins, packages, packs, total quantity, quantity, qty, count, pouches`,
     "count",
-  ),
-  packageSize: called(
-    "package size, tin size, pack size, size, tin weight, weight per tin, size per tin, per tin, pouch size",
-    "weight",
   ),
   stockMode: called("stock mode"),
   lowThreshold: called("low at, low stock at, low stock, low threshold, threshold", "weight"),
@@ -77,6 +79,7 @@ const SESSIONS = {
     "tobacco manufacturer, tobacco brand, tobacco maker, blend brand, blender, manufacturer",
   ),
   amount: called("amount, amount used, amount smoked, weight, used, *, quantity, qty", "weight"),
+  unit: UNIT,
   bowls: called(
     "bowls, bowls smoked, bowls used, no of bowls, number of bowls, of bowls, bowl count, bowl",
     "count",
@@ -98,3 +101,9 @@ export const KEY_FIELD = { pipes: "name", tobacco: "name", sessions: "start" } a
 
 /** Where a column goes: to a field, into the notes under its header, or nowhere. */
 export type Target = Field | "extra" | "omitted";
+
+export const targetsOf = (table: Table): Target[] => [
+  ...fieldsOf(table).map(([field]) => field),
+  "extra",
+  "omitted",
+];

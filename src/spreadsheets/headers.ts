@@ -44,7 +44,8 @@ export const suggestTargets = (
     if (field === "finished") return perTin;
     if (table !== "tobacco" || !/^(total)?(quantity|qty)$/.test(stem)) return true;
     // A quantity counts tins, unless something shows it to be a weight.
-    return (field === "stock") === (perTin || unit !== undefined || weighs(column));
+    const hasUnit = unit !== undefined || (targets.includes("unit") && !targets.includes("packageSize"));
+    return (field === "stock") === (perTin || hasUnit || weighs(column));
   };
   for (const [field, rule] of fieldsOf(table)) {
     for (const name of rule.names) {
@@ -74,7 +75,11 @@ export const likelyTables = (headers: readonly Header[]): { tables: Table[]; kno
   const known = Math.max(...Object.values(counts));
   // A date beside a blend may be a purchase as well as a session.
   const enough = smoked ? known : Math.max(counts.pipes, counts.tobacco);
-  return { tables: TABLES.filter((table) => counts[table] >= enough), known };
+  const tables = TABLES.filter((table) => counts[table] >= enough);
+  // Between pipes and tobacco, the app's own words decide: a pipe has a maker, and a blend a manufacturer.
+  const says = (word: string): boolean => headers.some(({ key }) => key === word);
+  if (tables.join() !== "pipes,tobacco" || says("maker") === says("manufacturer")) return { tables, known };
+  return { tables: [says("maker") ? "pipes" : "tobacco"], known };
 };
 
 /** Sends one column to `target`. A field takes a single column, so its former one goes into the notes. */

@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { MAX } from "../rules/limits";
 
 export const SEPARATORS = [",", ";", "\t"];
 
@@ -16,7 +17,8 @@ const LINE_END = /\r\n?|\n/g;
  */
 function* piecesOf(text: string, separator: string): Generator<{ piece: string; end: number }> {
   const edge = `[${separator}\\r\\n]`;
-  const quotedCell = `(?<=^|${edge})[ \\u00a0]*"(?:([^"]*(?:""[^"]*)*)"[ \\u00a0]*(?=${edge}|$))?`;
+  // No field holds more quotes than this, and millions of them would overflow the matcher's stack.
+  const quotedCell = `(?<=^|${edge})[ \\u00a0]*"(?:([^"]*(?:""[^"]*){0,${MAX.notes}})"[ \\u00a0]*(?=${edge}|$))?`;
   const tokens = new RegExp(`(${LINE_END.source})|${quotedCell}`, "g");
   let piece = "";
   let end = 0;
@@ -41,8 +43,8 @@ export function* rowBatches(text: string, separator: string): Generator<{ rows: 
   for (const { piece, end } of piecesOf(text, separator)) {
     const rows: Row[] = [];
     for (const raw of Papa.parse<string[]>(piece, { delimiter: separator, newline: "\n" }).data) {
-      const cells = raw.map((cell) => cell.trim());
-      const openQuote = cells.find((cell) => cell.startsWith(OPEN_QUOTE))?.slice(1);
+      const cells = raw.map((cell) => cell.slice(cell.startsWith(OPEN_QUOTE) ? 1 : 0).trim());
+      const openQuote = raw.find((cell) => cell.startsWith(OPEN_QUOTE))?.slice(1);
       if (cells.some(Boolean)) rows.push({ line, cells, openQuote });
       line += 1 + (raw.join().match(LINE_END)?.length ?? 0);
     }

@@ -40,6 +40,13 @@ const readTerm = (row: RowReader, cell: Cell, term: Term, wanted: Unit): number 
   return unit === wanted ? value : roundTo((value * UNITS[unit].size) / size, 6);
 };
 
+/** A weight's cell, joined with the row's Unit column where neither it nor its header has a unit. */
+const weightCell = (row: RowReader, field: Field): Cell | null => {
+  const [cell, unit] = [row.valueCell(field), row.valueCell("unit")];
+  if (!cell || !unit || row.context.headers[cell.column]?.unit || termsOf(cell.text)?.[0]?.unit) return cell;
+  return { ...cell, text: `${cell.text} ${unit.text}` };
+};
+
 /** A cell's number in the unit `wanted`. Null where it is empty, bad, or waits for an answer. */
 export const numberIn = (
   row: RowReader,
@@ -47,7 +54,7 @@ export const numberIn = (
   wanted: Unit,
   { min, max, whole }: Range,
 ): number | null => {
-  const cell = row.valueCell(field);
+  const cell = wanted === "g" ? weightCell(row, field) : row.valueCell(field);
   if (!cell) return null;
   const terms = termsOf(cell.text);
   if (!terms) return row.refuse(cell, t(`spreadsheets.causes.not.${UNITS[wanted].dimension}`));

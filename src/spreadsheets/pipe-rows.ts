@@ -1,6 +1,6 @@
 import { MAX } from "../rules/limits";
-import { searchKey } from "../rules/search";
 import { BOWL_SIZE, REST_HOURS } from "../validation/pipe-form";
+import { nameKey } from "./names";
 import { numberIn, weightIn } from "./number-cells";
 import type { PipeFacts } from "./own-format";
 import type { RowReader } from "./row-reader";
@@ -8,7 +8,7 @@ import { flagIn, joinNotes, nameIn, noteParts, textIn } from "./text-cells";
 
 /** `saysMore` where the app's four kinds would lose some of the cell, as of "9 mm charcoal" or "balsa". */
 const readFilter = (text: string): { filter: PipeFacts["filter"]; saysMore: boolean } => {
-  const word = searchKey(text);
+  const word = nameKey(text);
   if (/^(|none|no|n|na|false|0|(no|non|un)filter(ed)?)$/.test(word))
     return { filter: "none", saysMore: false };
   const [, before, size, after] =
@@ -20,7 +20,7 @@ const readFilter = (text: string): { filter: PipeFacts["filter"]; saysMore: bool
 export const readPipe = (row: RowReader): PipeFacts => {
   const millimetres = (field: "lengthMm" | "bowlDepthMm" | "chamberMm"): number | null =>
     numberIn(row, field, "mm", { min: 0, max: MAX.millimetres });
-  const { filter, saysMore } = readFilter(textIn(row, "filter") ?? "");
+  const { filter, saysMore } = readFilter(row.valueCell("filter")?.text ?? "");
   // Collectors also give a bowl's size as a word, such as Large or Group 4.
   const sizeIsWord = /^[a-z]/i.test(row.cell("bowlSize")?.text ?? "");
   return {

@@ -7,8 +7,17 @@ const TOTAL = /^((grand|sub|overall) ?)?(totals?|sum)( (weight|stock|tins))?( +\
 
 export const isDash = (cell: string): boolean => /^[-–—]$/.test(cell);
 
-export const holdsUnits = (row: Row): boolean =>
-  filledCells(row).every((cell) => isDash(cell) || unitNamed(cell) !== undefined);
+/** A row of units has none under the name, which tells it from a record that is called "G". */
+export const holdsUnits = ({ cells }: Row): boolean => {
+  const others = cells.filter((cell) => unitNamed(cell) === undefined);
+  return (
+    others.length > 0 && others.length < cells.length && others.every((cell) => /^[-–—$€£¥%#]?$/.test(cell))
+  );
+};
+
+/** A lone word above a row of several cells is a title, even where it is a header's word, such as "Tobacco". */
+export const isTitle = (row: Row, next: Row | undefined): boolean =>
+  filledCells(row).length === 1 && next !== undefined && /[,;\t]/.test(filledCells(next).join());
 
 const isTotal = (row: Row): boolean => {
   if (!row.cells.some((cell) => /total|sum/i.test(cell))) return false;

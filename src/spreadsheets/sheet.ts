@@ -2,9 +2,10 @@ import { t } from "../locales";
 import type { en } from "../locales/en";
 import { likelyTables, readHeader, type Header } from "./headers";
 import { filledCells, rowBatches, SEPARATORS, type Row } from "./lines";
+import { isOwnHeader } from "./own-format";
 import { between, eachPaced, type Pace } from "./pace";
 import { remarkOn, type Remark } from "./remarks";
-import { furnitureKind, holdsUnits, shapeFault } from "./row-kinds";
+import { furnitureKind, holdsUnits, isTitle, shapeFault } from "./row-kinds";
 import { unitNamed } from "./units";
 
 export const MAX_MEGABYTES = 20;
@@ -44,10 +45,12 @@ const findHeader = (text: string): { row: Row; separator: string } => {
   const [best] = (declared ? [declared] : SEPARATORS)
     .flatMap((separator) => {
       const [batch] = rowBatches(text, separator);
-      return (batch?.rows ?? []).slice(declared ? 1 : 0, MAX_TITLE_ROWS + 1).map((row) => ({
+      return (batch?.rows ?? []).slice(declared ? 1 : 0, MAX_TITLE_ROWS + 1).map((row, at, rows) => ({
         row,
         separator,
-        known: likelyTables(row.cells.slice(0, MAX_COLUMNS).map(readHeader)).known,
+        known: isTitle(row, rows[at + 1])
+          ? 0
+          : likelyTables(row.cells.slice(0, MAX_COLUMNS).map(readHeader)).known,
         width: filledCells(row).length,
       }));
     })
@@ -58,15 +61,20 @@ const findHeader = (text: string): { row: Row; separator: string } => {
   return best;
 };
 
+/** Drops the NULs that fixed-width exports pad with, and the no-break spaces of text copied from the web. */
+const tidied = (text: string, headerLine: string): string => {
+  const unpadded = text.replaceAll("\0", "");
+  return isOwnHeader(headerLine) ? unpadded : unpadded.replaceAll("\u00a0", " ");
+};
+
 export const readSheet = async (bytes: Uint8Array, pace: Pace): Promise<Sheet> => {
   const text = decode(bytes);
   const { row: found, separator } = findHeader(text);
   const passed: Remark[] = [];
   const below: Row[] = [];
-  // SQLite would end a text at the NUL that fixed-width exports pad with.
-  for (const { rows, read } of rowBatches(text.replaceAll("\0", ""), separator)) {
+  for (const { rows, read } of rowBatches(tidied(text, found.cells.join(separator)), separator)) {
     for (const row of rows) {
-      if (row.line < found.line) passed.push(remarkOn(row, "title", row.openQuote));
+      if (row.line < found.line) passed.push(remarkOn(row, "title"));
       if (row.line > found.line) below.push(row);
     }
     await pace(read * 0.8);
@@ -75,8 +83,7 @@ export const readSheet = async (bytes: Uint8Array, pace: Pace): Promise<Sheet> =
   // Some programs end every row but the header with a separator.
   const names = found.cells.slice(0, MAX_COLUMNS);
   const padded = below.length > 1 && below.every(({ cells }) => cells[found.cells.length] === "");
-  const units =
-    below[0] && holdsUnits(below[0]) && !below[0].cells.every(Boolean) ? below.shift() : undefined;
+  const units = below[0] && holdsUnits(below[0]) ? below.shift() : undefined;
   if (units) passed.push(remarkOn(units, "units"));
   const headers = names.map((name, at) => {
     const header = readHeader(name || t("spreadsheets.unnamedColumn", { number: at + 1 }));

@@ -1,3 +1,4 @@
+import type { en } from "../locales/en";
 import { readConventions } from "./conventions";
 import { KEY_FIELD, type Table, type Target } from "./fields";
 import { likelyTables, suggestTargets } from "./headers";
@@ -40,6 +41,22 @@ export const suggestLayout = (sheet: Sheet): Layout | null => {
 };
 
 export const hasKeyColumn = ({ table, targets }: Layout): boolean => targets.includes(KEY_FIELD[table]);
+
+type Assumption = keyof typeof en.spreadsheets.assumed;
+
+/** What follows from a layout that the user might not expect. */
+export const assumptionsOf = ({ table, targets }: Layout): Assumption[] => {
+  const lacks = (...fields: Target[]): boolean => !fields.some((field) => targets.includes(field));
+  const holds: Record<Assumption, boolean> = {
+    noStock: table === "tobacco" && lacks("stock", "tins", "container"),
+    perTin: !lacks("container"),
+    noAmount: table === "sessions" && lacks("amount", "bowls"),
+    noPipe: table === "sessions" && lacks("pipe"),
+    noTobacco: table === "sessions" && lacks("tobacco"),
+    counted: table === "sessions",
+  };
+  return (Object.keys(holds) as Assumption[]).filter((name) => holds[name]);
+};
 
 export const readTable = async (
   sheet: Sheet,

@@ -6,7 +6,13 @@ import { cardNoteParts, checkStock, readCard, type CardRow } from "./tobacco-row
 
 const SHARED = ["cut", "strength", "moisture", "lowThreshold"] as const;
 
-type Merged = { card: CardRow; notes: string[]; given: Set<string> };
+type Merged = { card: CardRow; noted: Set<string>; given: Set<string> };
+
+/** The notes that are not among `known` yet, by a key that ignores how they are spaced. */
+const freshNotes = (notes: readonly string[], known: ReadonlySet<string>): Map<string, string> => {
+  const keyed = notes.map((note) => [note.normalize().replace(/\s+/g, " "), note] as const);
+  return new Map(keyed.filter(([key]) => !known.has(key)));
+};
 
 /** Tins of one size stay countable; a mix of sizes is only a weight. */
 const addTin = (card: CardRow, tin: CardRow): void => {
@@ -28,8 +34,12 @@ export const tinReader = (): ((row: RowReader) => CardRow | null) => {
     const tin = readCard(row);
     if (!row.isSound) return null;
     const key = JSON.stringify([nameKey(tin.name), nameKey(tin.manufacturer)]);
-    const blend = entryOf(blends, key, () => ({ card: tin, notes: [], given: new Set<string>() }));
-    const { card, given } = blend;
+    const blend = entryOf(blends, key, () => ({
+      card: tin,
+      noted: new Set<string>(),
+      given: new Set<string>(),
+    }));
+    const { card, noted, given } = blend;
 
     // The first tin to give a value sets it. One that disagrees is kept in the notes.
     const dissent = SHARED.flatMap((field) => {
@@ -37,8 +47,8 @@ export const tinReader = (): ((row: RowReader) => CardRow | null) => {
       const differs = given.has(field) && nameKey(String(tin[field])) !== nameKey(String(card[field]));
       return cell && differs ? [underHeader(cell)] : [];
     });
-    const parts = [...new Set([...blend.notes, ...cardNoteParts(row), ...dissent])];
-    const notes = joinNotes(row, parts);
+    const fresh = freshNotes([...cardNoteParts(row), ...dissent], noted);
+    const notes = joinNotes(row, [...(noted.size > 0 ? [card.notes] : []), ...fresh.values()]);
     if (card !== tin) checkStock(row, card.stock + tin.stock);
     if (!row.isSound) return null;
 
@@ -46,7 +56,7 @@ export const tinReader = (): ((row: RowReader) => CardRow | null) => {
       Object.assign(card, { [field]: tin[field] });
       given.add(field);
     }
-    blend.notes = parts;
+    for (const note of fresh.keys()) noted.add(note);
     card.notes = notes;
     if (card === tin) return card;
     if (tin.stock > 0) addTin(card, tin);

@@ -3,8 +3,9 @@ export const spreadsheets = {
   import: "Import",
   importHint:
     "Bring in pipes, tobacco or sessions from a CSV file: your own sheet, or an export from Tobacco Cellar or PipeKeeper.",
-  previewHint: "You see a preview before anything is added.",
-  choose: "Choose a file",
+  previewHint:
+    "The first row names the columns, such as Blend, Brand and Weight (g). You see a preview before anything is added.",
+  choose: "Import a file",
   chooseAnother: "Import another",
   export: "Export",
   exportHint:
@@ -43,7 +44,7 @@ export const spreadsheets = {
   },
 
   preview: "Preview",
-  holds: "This file holds",
+  holds: "{{fileName}} holds",
   whichTable: "The headers do not say which table this is. Does the file hold pipes, tobacco or sessions?",
   needsColumn: {
     name: "No column gives the name. Choose it under Columns.",
@@ -86,6 +87,8 @@ export const spreadsheets = {
     leaveOut: "Leave them out",
   },
   tinSize: "Tin size",
+  anotherSize: "Another size",
+  oneTinHolds: "One tin holds",
   units: {
     g: "g",
     oz: "oz",
@@ -102,6 +105,7 @@ export const spreadsheets = {
   },
 
   columns: "Columns",
+  emptyColumn: "No values",
   unnamedColumn: "Column {{number}}",
   targets: {
     name: "Name",
@@ -125,6 +129,7 @@ export const spreadsheets = {
     stock: "Stock by weight",
     tins: "Number of tins",
     packageSize: "Package size",
+    unit: "Unit of weight",
     stockMode: "Stock mode",
     lowThreshold: "Low stock at",
     start: "Start date",
@@ -153,8 +158,7 @@ export const spreadsheets = {
     passed: "Other lines",
   },
   groupHints: {
-    bad: "These are left out. Correct them and import the file again: what is already there is not added twice.",
-    adding: "As they will be saved.",
+    bad: "These are left out until you correct them in the file.",
     newPipes: "The sessions name these, so they are added. A later import of pipes fills them in.",
     newCards:
       "The sessions name these, so they are added with no stock. A later import of tobacco fills them in.",
@@ -162,6 +166,7 @@ export const spreadsheets = {
     there: "These match records that you have, which stay as they are.",
     passed: "These are not records.",
   },
+  showAll: "Show all {{size}}",
   line: "Line {{line}}",
   rows: {
     title: "Above the header: “{{cell}}”",
@@ -203,8 +208,10 @@ export const spreadsheets = {
   confirm: {
     title_one: "Leave out {{count}} bad row?",
     title_other: "Leave out {{count}} bad rows?",
+    message: "You can correct the file and import it again. What is already there is not added twice.",
     yes: "Import the rest",
   },
+  see: { pipes: "See your pipes", tobacco: "See your tobacco", sessions: "See your sessions" },
   doneTitle: "Imported",
   added: "Added {{records}}.",
   filled: "Filled in {{records}}.",
