@@ -3,8 +3,10 @@ import { NewerDatabaseError } from "../database/migrate";
 import type { Device } from "../device";
 import { settingsSchema } from "../validation/settings";
 import { timerSchema } from "../validation/timer";
+import { EXPORTS_FOLDER, sweepFolder } from "./backup-files";
 import type { Collection } from "./collection";
 import { discardLoosePhotos } from "./photos";
+import { finishRestore } from "./restore-finish";
 import { storedValue } from "./stored-value";
 
 export const isFromNewerApp = (error: unknown): boolean => error instanceof NewerDatabaseError;
@@ -17,6 +19,8 @@ export const openCollection = async (device: Device): Promise<Collection> => {
     timer: storedValue(device.keyValues, "timer", timerSchema),
     database: await openDatabase(await device.openDatabase()),
   };
+  await finishRestore(collection);
   await discardLoosePhotos(collection);
+  await sweepFolder(device.files, EXPORTS_FOLDER);
   return collection;
 };
