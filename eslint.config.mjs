@@ -64,7 +64,7 @@ export default defineConfig(
   layer(["src/{app,hooks}/**"], NATIVE, SQL),
   layer(["src/{screens,components}/**"], NATIVE, SQL, SERVICES),
   layer(["src/{services,database}/**"], NATIVE, REACT),
-  layer(["src/validation/**"], NATIVE, REACT, SQL, SERVICES),
+  layer(["src/{validation,spreadsheets,archive,pace}/**"], NATIVE, REACT, SQL, SERVICES),
   layer(["src/rules/**"], ban("^(?!\\./)", "Rules are pure: they import only other rules.", false)),
   {
     files: ["src/**"],

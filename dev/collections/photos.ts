@@ -1,7 +1,8 @@
 import DRAWINGS from "../../assets/drawings/pipes.json";
 import { pipePhotos } from "../../src/database/tables";
 import type { Collection } from "../../src/services/collection";
-import { LONG_EDGE, PHOTO_SIZES, photoPath, writeFile } from "../../src/services/photos";
+import { writeFile } from "../../src/services/files";
+import { LONG_EDGE, PHOTO_SIZES, photoPath } from "../../src/services/photos";
 
 const paintJpeg = async (width: number): Promise<Uint8Array> => {
   const canvas = new OffscreenCanvas(width, (width * 100) / 160);

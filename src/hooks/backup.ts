@@ -1,12 +1,12 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
 import { t } from "../locales";
-import { exportBackup, shareBackup, type ExportedBackup } from "../services/backup-export";
-import { backupOverview } from "../services/backup-overview";
-import { hasProblem, type BackupProblem } from "../services/backup-problem";
-import type { Job, Progress } from "../services/backup-progress";
-import { restoreBackup, type RestoreSource } from "../services/restore-backup";
-import type { RestorePreview } from "../services/restore-check";
+import { exportBackup, shareBackup, type ExportedBackup } from "../services/backup/export";
+import { backupOverview } from "../services/backup/overview";
+import { hasProblem, type BackupProblem } from "../services/backup/problem";
+import type { Job, Progress } from "../services/backup/progress";
+import { restoreBackup, type RestoreSource } from "../services/restore/restore";
+import type { RestorePreview } from "../services/restore/check";
 import { useCollection } from "./collection";
 import { useFeedback } from "./feedback";
 import { readingHook } from "./queries";

@@ -2,10 +2,10 @@ import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useEffect, useId, useRef, useState } from "react";
 import { t } from "../locales";
-import { exportTable, tableSizes } from "../services/spreadsheet-export";
-import { importPreviewed } from "../services/spreadsheet-import";
-import { pickSheet, previewImport, type Preview } from "../services/spreadsheet-preview";
-import type { Watcher } from "../spreadsheets/pace";
+import { exportTable, tableSizes } from "../services/spreadsheets/export";
+import { importPreviewed } from "../services/spreadsheets/import";
+import { pickSheet, previewImport, type Preview } from "../services/spreadsheets/preview";
+import type { Watcher } from "../pace";
 import { UnreadableSheet, type Sheet } from "../spreadsheets/sheet";
 import type { Layout } from "../spreadsheets/table";
 import { actionHook, useCollection } from "./collection";
@@ -18,7 +18,7 @@ export const usePickSheet = actionHook(pickSheet);
 export const useImportPreviewed = actionHook(importPreviewed);
 
 type Task = "reading" | "importing" | "exporting";
-export type Progress = { task: Task | "checking"; fraction: number };
+export type Progress = { title: string; label: string; fraction: number };
 
 export type Work = {
   /** Null while nothing runs, and for work that is over before it could be seen. */
@@ -28,17 +28,11 @@ export type Work = {
   cancel: () => void;
 };
 
-const REPORT_MS = 300;
-
-/** The meter moves to each new value from rest, so it would hardly move if it were given them all. */
-const throttled = (report: (fraction: number) => void): ((fraction: number) => void) => {
-  let reportedAt = -Infinity;
-  return (fraction) => {
-    if (performance.now() - reportedAt < REPORT_MS) return;
-    reportedAt = performance.now();
-    report(fraction);
-  };
-};
+const progressOf = (task: Task | "checking", fraction: number): Progress => ({
+  title: t("spreadsheets.title"),
+  label: t(`spreadsheets.working.${task}`),
+  fraction,
+});
 
 const causeOf = (task: Task, error: unknown): string => {
   if (error instanceof UnreadableSheet) return error.message;
@@ -57,7 +51,7 @@ export const useWork = (): Work => {
     if (running.current) return;
     const { signal } = (running.current = new AbortController());
     setFailure(null);
-    work({ signal, onProgress: throttled((fraction) => setProgress({ task, fraction })) })
+    work({ signal, onProgress: (fraction) => setProgress(progressOf(task, fraction)) })
       .catch((error: unknown) =>
         signal.aborted ? toast({ message: t("spreadsheets.cancelled") }) : setFailure(causeOf(task, error)),
       )
@@ -79,13 +73,12 @@ export const usePreview = (
   const [fraction, setFraction] = useState(0);
   const { data, error, refetch, isFetching } = useQuery({
     queryKey: [useId(), layout],
-    queryFn: ({ signal }) =>
-      previewImport(collection, sheet, layout, { signal, onProgress: throttled(setFraction) }),
+    queryFn: ({ signal }) => previewImport(collection, sheet, layout, { signal, onProgress: setFraction }),
     enabled: useIsFocused() && !paused,
     placeholderData: keepPreviousData,
     // Comparing every row with the last preview's would hold the screen up.
     structuralSharing: false,
     gcTime: 0,
   });
-  return { data, error, refetch, checking: isFetching ? { task: "checking", fraction } : null };
+  return { data, error, refetch, checking: isFetching ? progressOf("checking", fraction) : null };
 };

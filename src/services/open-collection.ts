@@ -3,10 +3,10 @@ import { NewerDatabaseError } from "../database/migrate";
 import type { Device } from "../device";
 import { settingsSchema } from "../validation/settings";
 import { timerSchema } from "../validation/timer";
-import { EXPORTS_FOLDER, sweepFolder } from "./backup-files";
+import { EXPORTS_FOLDER, sweepFolder } from "./files";
 import type { Collection } from "./collection";
 import { discardLoosePhotos } from "./photos";
-import { finishRestore } from "./restore-finish";
+import { finishRestore } from "./restore/finish";
 import { storedValue } from "./stored-value";
 
 export const isFromNewerApp = (error: unknown): boolean => error instanceof NewerDatabaseError;

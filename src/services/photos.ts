@@ -1,9 +1,10 @@
 import { eq, inArray, sql, type SQL } from "drizzle-orm";
 import type { Db } from "../database";
 import { loosePhotos, pipePhotos } from "../database/tables";
-import type { Files, PhotoOrigin, PickedPhoto } from "../device";
+import type { PhotoOrigin, PickedPhoto } from "../device";
 import { MAX } from "../rules/limits";
 import type { Collection } from "./collection";
+import { writeFile } from "./files";
 import { Refusal } from "./refusal";
 
 // A photo's name is listed as loose before its files are written, and leaves the list in the transaction
@@ -40,15 +41,6 @@ export const discardLoosePhotos = async (
     if (loose.length > 0) await database.write((db) => db.delete(loosePhotos).where(isAmong(loose)));
   } catch {
     // Tidying up must not fail the save or the launch that it follows.
-  }
-};
-
-export const writeFile = async (files: Files, path: string, bytes: Uint8Array): Promise<void> => {
-  const writer = await files.create(path);
-  try {
-    await writer.write(bytes);
-  } finally {
-    await writer.close();
   }
 };
 

@@ -3,7 +3,7 @@ import type { DecimalMark } from "../rules/numbers";
 import { DATE_ORDERS, orderShownBy, splitMoment, type DateOrder } from "./dates";
 import { fieldsOf, type Table, type Target } from "./fields";
 import { isOwnHeader } from "./own-format";
-import { eachPaced, type Pace } from "./pace";
+import { eachPaced, type Pace } from "../pace";
 import { markShownBy, termsOf } from "./quantities";
 import type { Ask } from "./questions";
 import { shortened } from "./remarks";

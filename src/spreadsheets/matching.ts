@@ -1,5 +1,5 @@
 import { entryOf } from "./maps";
-import { eachPaced, type Pace } from "./pace";
+import { eachPaced, type Pace } from "../pace";
 
 type Traits = Record<string, string | number | boolean>;
 

@@ -6,7 +6,7 @@ import { GRAM, type Micrograms } from "../rules/weight";
 import type { CardInput } from "../validation/card-form";
 import type { PipeInput } from "../validation/pipe-form";
 import { isoText } from "./dates";
-import { eachPaced, type Pace } from "./pace";
+import { eachPaced, type Pace } from "../pace";
 
 export type PipeFacts = Omit<PipeInput, "photos">;
 export type CardFacts = Omit<CardInput, "catalogId" | "quantity"> & Pick<Card, "stock">;

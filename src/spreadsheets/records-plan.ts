@@ -2,7 +2,7 @@ import { entryOf } from "./maps";
 import { matchOneToOne } from "./matching";
 import { askWhich, nameKey } from "./names";
 import { cellsOf, type Columns, type Named } from "./own-format";
-import { between, eachPaced, type Pace } from "./pace";
+import { between, eachPaced, type Pace } from "../pace";
 import type { Ask } from "./questions";
 import type { Lined } from "./table";
 

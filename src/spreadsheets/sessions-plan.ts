@@ -5,7 +5,7 @@ import { remembered } from "./maps";
 import { matchOneToOne } from "./matching";
 import { directoryOf, nameKey } from "./names";
 import type { Named, SessionFacts } from "./own-format";
-import { between, eachPaced, type Pace } from "./pace";
+import { between, eachPaced, type Pace } from "../pace";
 import type { Ask } from "./questions";
 import type { SessionRow } from "./session-rows";
 import type { Lined } from "./table";

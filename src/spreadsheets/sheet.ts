@@ -3,7 +3,7 @@ import type { en } from "../locales/en";
 import { likelyTables, readHeader, type Header } from "./headers";
 import { filledCells, rowBatches, SEPARATORS, type Row } from "./lines";
 import { isOwnHeader } from "./own-format";
-import { between, eachPaced, type Pace } from "./pace";
+import { between, eachPaced, type Pace } from "../pace";
 import { remarkOn, type Remark } from "./remarks";
 import { furnitureKind, holdsUnits, isTitle, shapeFault } from "./row-kinds";
 import { unitNamed } from "./units";

@@ -3,7 +3,7 @@ import { readConventions } from "./conventions";
 import { KEY_FIELD, type Table, type Target } from "./fields";
 import { likelyTables, suggestTargets } from "./headers";
 import type { PipeFacts } from "./own-format";
-import { between, eachPaced, type Pace } from "./pace";
+import { between, eachPaced, type Pace } from "../pace";
 import { readPipe } from "./pipe-rows";
 import { termsOf } from "./quantities";
 import { newInterview, type Answers, type Question } from "./questions";

@@ -1,6 +1,6 @@
 import { strToU8, unzipSync, zipSync } from "fflate";
-import { hasProblem } from "../../src/services/backup-problem";
-import { checkBackup } from "../../src/services/restore-check";
+import { hasProblem } from "../../src/services/backup/problem";
+import { checkBackup } from "../../src/services/restore/check";
 import { BACKUP_MAX } from "../../src/validation/backup";
 import { readerOf } from "../support/memory-files";
 import {

@@ -1,5 +1,5 @@
 import { generateCollection, SIZES } from "../../dev/collections/generated";
-import { exportBackup, shareBackup } from "../../src/services/backup-export";
+import { exportBackup, shareBackup } from "../../src/services/backup/export";
 import { openCollection } from "../../src/services/open-collection";
 import { deletePipe } from "../../src/services/pipes";
 import { BACKUP_MAX } from "../../src/validation/backup";

@@ -1,10 +1,10 @@
 import { HOUR } from "../../src/rules/time";
 import { GRAM } from "../../src/rules/weight";
-import { backupOverview } from "../../src/services/backup-overview";
-import type { Progress } from "../../src/services/backup-progress";
+import { backupOverview } from "../../src/services/backup/overview";
+import type { Progress } from "../../src/services/backup/progress";
 import { openCollection } from "../../src/services/open-collection";
 import { editPipe } from "../../src/services/pipes";
-import { restoreBackup } from "../../src/services/restore-backup";
+import { restoreBackup } from "../../src/services/restore/restore";
 import { logSession } from "../../src/services/sessions";
 import { changeStock } from "../../src/services/stock-entries";
 import { START } from "../support/phone";

@@ -2,7 +2,7 @@ import { replay } from "../../src/rules/stock";
 import { GRAM } from "../../src/rules/weight";
 import { readLedger } from "../../src/services/ledger";
 import { editPipe } from "../../src/services/pipes";
-import { readAllCards, readAllPipes } from "../../src/services/spreadsheet-records";
+import { readAllCards, readAllPipes } from "../../src/services/spreadsheets/records";
 import { changeStock } from "../../src/services/stock-entries";
 import { settled } from "../support/phone";
 import { dumpTables } from "../support/sqlite";

@@ -1,5 +1,5 @@
 import { zipSync } from "fflate";
-import { pickSheet, previewImport } from "../../src/services/spreadsheet-preview";
+import { pickSheet, previewImport } from "../../src/services/spreadsheets/preview";
 import { retarget } from "../../src/spreadsheets/headers";
 import { layoutAs } from "../../src/spreadsheets/table";
 import { imported, newImporter, objections } from "./importer";

@@ -1,10 +1,10 @@
 import Papa from "papaparse";
 import { t } from "../../src/locales";
-import { exportTable } from "../../src/services/spreadsheet-export";
-import { importPreviewed } from "../../src/services/spreadsheet-import";
-import { pickSheet, previewImport, type Preview } from "../../src/services/spreadsheet-preview";
+import { exportTable } from "../../src/services/spreadsheets/export";
+import { importPreviewed } from "../../src/services/spreadsheets/import";
+import { pickSheet, previewImport, type Preview } from "../../src/services/spreadsheets/preview";
 import { KEY_FIELD, type Table } from "../../src/spreadsheets/fields";
-import type { Watcher } from "../../src/spreadsheets/pace";
+import type { Watcher } from "../../src/pace";
 import { unanswered } from "../../src/spreadsheets/questions";
 import { hasKeyColumn, suggestLayout } from "../../src/spreadsheets/table";
 import { readerOf } from "../support/memory-files";

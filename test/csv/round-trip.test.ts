@@ -5,9 +5,9 @@ import { FILTERS } from "../../src/rules/pipe-kinds";
 import { MINUTE } from "../../src/rules/time";
 import { addCard } from "../../src/services/cards";
 import { addPipe } from "../../src/services/pipes";
-import { readAllCards, readAllPipes, readSessionFacts } from "../../src/services/spreadsheet-records";
+import { readAllCards, readAllPipes, readSessionFacts } from "../../src/services/spreadsheets/records";
 import { TABLES } from "../../src/spreadsheets/fields";
-import { paceFor } from "../../src/spreadsheets/pace";
+import { paceFor } from "../../src/pace";
 import { START } from "../support/phone";
 import { newImporter } from "./importer";
 

@@ -2,9 +2,9 @@
 // reuse memory that earlier work has already taken from the system.
 import { renameSync } from "node:fs";
 import path from "node:path";
-import { exportBackup } from "../../src/services/backup-export";
+import { exportBackup } from "../../src/services/backup/export";
 import type { Collection } from "../../src/services/collection";
-import { restoreBackup } from "../../src/services/restore-backup";
+import { restoreBackup } from "../../src/services/restore/restore";
 import { AGREED } from "../backup/support";
 import { onDiskPhone } from "./disk-phone";
 

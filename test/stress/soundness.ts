@@ -3,7 +3,7 @@ import { cards, pipePhotos } from "../../src/database/tables";
 import { replay } from "../../src/rules/stock";
 import { readLedger } from "../../src/services/ledger";
 import { PHOTO_SIZES, photoPath } from "../../src/services/photos";
-import { readLastRestore } from "../../src/services/restore-finish";
+import { readLastRestore } from "../../src/services/restore/finish";
 import type { Phone } from "../backup/support";
 
 /** What holds of every collection at rest, whatever came before. */

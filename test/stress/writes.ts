@@ -1,16 +1,19 @@
 import { GRAM } from "../../src/rules/weight";
 import { switchAlerts } from "../../src/services/alerts";
-import { exportBackup, shareBackup } from "../../src/services/backup-export";
+import { exportBackup, shareBackup } from "../../src/services/backup/export";
 import { addCard, deleteCard, editCard } from "../../src/services/cards";
 import type { Collection } from "../../src/services/collection";
 import { estimateDrying } from "../../src/services/drying";
 import { discardLoosePhotos } from "../../src/services/photos";
 import { addPipe, deletePipe, editPipe, markDrying } from "../../src/services/pipes";
-import { restoreBackup } from "../../src/services/restore-backup";
+import { restoreBackup } from "../../src/services/restore/restore";
 import { deleteSession, editSession, logSession, undoSession } from "../../src/services/sessions";
+import { importPreviewed } from "../../src/services/spreadsheets/import";
+import { pickSheet, previewImport } from "../../src/services/spreadsheets/preview";
 import { changeStock, reinstateEntry, removeEntry } from "../../src/services/stock-entries";
 import { checkEntitlement, purchase, restorePurchase } from "../../src/services/subscription";
 import { clearTimer, countPuff, startTimer, stopTimer } from "../../src/services/timer";
+import { suggestLayout } from "../../src/spreadsheets/table";
 import { AGREED, labelledPhoto, storePhotos, WEATHER } from "../backup/support";
 import { aCard, aPipe, aSession } from "../support/records";
 import type { Known } from "./scene";
@@ -26,6 +29,13 @@ export type Write = {
 };
 
 const twoPhotos = (collection: Collection) => storePhotos(collection, ["stem", "bowl"].map(labelledPhoto));
+const importing = (csv: string): Write => ({
+  picks: () => Buffer.from(csv),
+  run: async (c) => {
+    const sheet = (await pickSheet(c))!;
+    await importPreviewed(c, await previewImport(c, sheet, suggestLayout(sheet)!));
+  },
+});
 const runTimer = (c: Collection, k: Known) => startTimer(c, k.eclat);
 
 /** Every service that writes. Each is tried on the collection of `scene.ts`. */
@@ -61,6 +71,9 @@ export const WRITES: Record<string, Write> = {
   "count a puff": { prepare: runTimer, run: countPuff },
   "stop the timer": { prepare: runTimer, run: stopTimer },
   "clear the timer": { prepare: runTimer, run: clearTimer },
+  "import pipes": importing("Name,Maker,Shape\nRoma,Savinelli,Pot\nLegend,,Poker"),
+  "import tobacco": importing("Blend,Brand,Stock (g)\nPlug,Condor,50\nTwist,,25"),
+  "import sessions": importing("Date,Pipe,Tobacco,Grams\n2027-02-01 20:00,Dublin,Plug,3"),
   "export a backup": { run: async (c) => shareBackup(c, await exportBackup(c)), temporary: true },
   "restore a backup": { picks: (k) => k.otherBackup, run: (c) => restoreBackup(c, "file", AGREED) },
   "go back to the safety copy": { run: (c) => restoreBackup(c, "safetyCopy", AGREED) },

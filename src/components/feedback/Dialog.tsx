@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, BackHandler, Keyboard, Platform, ScrollView, View } from "react-native";
+import { BackHandler, Keyboard, Platform, ScrollView, View } from "react-native";
+import { useAnnouncement } from "../../hooks/announcement";
 import type { Question } from "../../hooks/feedback";
 import { Button } from "../button/Button";
 import { Type } from "../type/Type";
@@ -17,16 +18,16 @@ export const Dialog = ({
 }: OpenQuestion<unknown>): ReactNode => {
   const { t } = useTranslation();
 
+  useAnnouncement(title);
   useEffect(() => {
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(title);
     if (Platform.OS !== "android") return;
     const back = BackHandler.addEventListener("hardwareBackPress", () => {
       onAnswer(null);
       return true;
     });
     return () => back.remove();
-  }, [title, onAnswer]);
+  }, [onAnswer]);
 
   return (
     <View

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/announcement";
 import {
   failureText,
   FeedbackContext,
@@ -21,9 +22,9 @@ export const FeedbackProvider = ({ children }: Props): ReactNode => {
 
   const cancelOpen = useRef<() => void>(null);
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeout = setTimeout(() => setToast(null), showingTime(toast));
     return () => clearTimeout(timeout);
   }, [toast]);

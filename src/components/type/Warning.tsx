@@ -1,15 +1,12 @@
-import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo } from "react-native";
+import type { ReactNode } from "react";
+import { useAnnouncement } from "../../hooks/announcement";
 import { Type } from "./Type";
 
 type Props = { children: string | null | undefined | false };
 
 /** An error, which a screen reader speaks as it appears. */
 export const Warning = ({ children }: Props): ReactNode => {
-  useEffect(() => {
-    if (children) AccessibilityInfo.announceForAccessibility(children);
-  }, [children]);
-
+  useAnnouncement(children);
   return children ? (
     <Type role="alert" size="small" tone="warning">
       {children}

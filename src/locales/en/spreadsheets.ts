@@ -27,7 +27,6 @@ export const spreadsheets = {
     importing: "Importing",
     exporting: "Exporting",
   },
-  percent: "{{percent}} %",
   cancelled: "Cancelled. Nothing was changed.",
   failed: {
     reading: "That file could not be opened. Copy it to this phone, then try again.",

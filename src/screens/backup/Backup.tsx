@@ -4,7 +4,7 @@ import { useBackupFlow } from "../../hooks/backup";
 import { Exported, Failed, Restored } from "./Outcomes";
 import { Overview } from "./Overview";
 import { Preview } from "./Preview";
-import { Working } from "./Working";
+import { Working } from "../../components/working/Working";
 
 export const Backup = (): ReactNode => {
   const { t } = useTranslation();
@@ -13,8 +13,18 @@ export const Backup = (): ReactNode => {
   switch (step.name) {
     case "idle":
       return <Overview onExport={startExport} onRestore={startRestore} />;
-    case "working":
-      return <Working progress={step.progress} hint={t(`backup.stay.${step.task}`)} onCancel={cancel} />;
+    case "working": {
+      const { stage, percent } = step.progress ?? { stage: "starting" as const, percent: 0 };
+      return (
+        <Working
+          title={t("backup.title")}
+          label={t(`backup.stages.${stage}`)}
+          fraction={percent / 100}
+          hint={t(`backup.stay.${step.task}`)}
+          onCancel={stage === "tidying" ? undefined : cancel}
+        />
+      );
+    }
     case "asking":
       return <Preview source={step.source} preview={step.preview} onAnswer={step.answer} />;
     case "exported":

@@ -8,9 +8,9 @@ import { Caption } from "../../components/type/Caption";
 import type { BackupFailure } from "../../hooks/backup";
 import { useDates } from "../../hooks/format";
 import type { Instant } from "../../rules/time";
-import type { ExportedBackup } from "../../services/backup-export";
+import type { ExportedBackup } from "../../services/backup/export";
 import type { Navigation } from "../../types/routes";
-import { useAnnouncement } from "./useAnnouncement";
+import { useAnnouncement } from "../../hooks/announcement";
 import { useFigures } from "./useFigures";
 
 type Closing = { onDone: () => void };

@@ -12,7 +12,7 @@ import { Type } from "../../components/type/Type";
 import { useBackupOverview } from "../../hooks/backup";
 import { useDates } from "../../hooks/format";
 import { dotted } from "../../locales/amounts";
-import type { RestoreSource } from "../../services/restore-backup";
+import type { RestoreSource } from "../../services/restore/restore";
 import { totalOf } from "../../validation/backup-records";
 import { RecordCounts } from "./RecordCounts";
 import { useFigures } from "./useFigures";

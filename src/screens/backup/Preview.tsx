@@ -7,11 +7,11 @@ import { Screen } from "../../components/screen/Screen";
 import { Caption } from "../../components/type/Caption";
 import { Type } from "../../components/type/Type";
 import { useDates } from "../../hooks/format";
-import type { RestoreSource } from "../../services/restore-backup";
-import type { RestorePreview } from "../../services/restore-check";
+import type { RestoreSource } from "../../services/restore/restore";
+import type { RestorePreview } from "../../services/restore/check";
 import { totalOf } from "../../validation/backup-records";
 import { RecordCounts } from "./RecordCounts";
-import { useAnnouncement } from "./useAnnouncement";
+import { useAnnouncement } from "../../hooks/announcement";
 import { useFigures } from "./useFigures";
 
 type Props = { source: RestoreSource; preview: RestorePreview; onAnswer: (restore: boolean) => void };

@@ -7,12 +7,12 @@ import { Failure } from "../../components/notice/Failure";
 import { Screen } from "../../components/screen/Screen";
 import { useFeedback } from "../../hooks/feedback";
 import { useImportPreviewed, usePreview, useWork } from "../../hooks/spreadsheets";
-import type { PickedSheet, Preview } from "../../services/spreadsheet-preview";
+import type { PickedSheet, Preview } from "../../services/spreadsheets/preview";
 import type { Layout } from "../../spreadsheets/table";
 import type { Navigation } from "../../types/routes";
 import type { Outcome } from "./ImportResult";
 import { PreviewBody } from "./PreviewBody";
-import { Working } from "./Working";
+import { Working } from "../../components/working/Working";
 
 type Props = {
   sheet: PickedSheet;
@@ -29,8 +29,8 @@ export const ImportPreview = ({ sheet, layout, onChange, onClose, onDone }: Prop
   const importPreviewed = useImportPreviewed();
   const { progress, failure, start, cancel } = useWork();
   const { data: preview, error, refetch, checking } = usePreview(sheet, layout, progress !== null);
-  if (progress) return <Working progress={progress} onCancel={cancel} />;
-  if (checking && !preview) return <Working progress={checking} onCancel={onClose} />;
+  if (progress) return <Working {...progress} onCancel={cancel} />;
+  if (checking && !preview) return <Working {...checking} onCancel={onClose} />;
 
   const mayLeaveOut = (count: number): Promise<boolean | null> =>
     ask({

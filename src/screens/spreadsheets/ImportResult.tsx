@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/button/Button";
 import { FullNotice } from "../../components/notice/Notice";
 import { Screen } from "../../components/screen/Screen";
-import type { ImportCounts } from "../../services/spreadsheet-plan";
+import type { ImportCounts } from "../../services/spreadsheets/plan";
 import { TABLES, type Table } from "../../spreadsheets/fields";
 import type { Navigation } from "../../types/routes";
 

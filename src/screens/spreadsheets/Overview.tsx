@@ -10,9 +10,9 @@ import { Caption } from "../../components/type/Caption";
 import { Type } from "../../components/type/Type";
 import { Warning } from "../../components/type/Warning";
 import { useExportTable, usePickSheet, useTableSizes, useWork } from "../../hooks/spreadsheets";
-import type { PickedSheet } from "../../services/spreadsheet-preview";
+import type { PickedSheet } from "../../services/spreadsheets/preview";
 import { TABLES } from "../../spreadsheets/fields";
-import { Working } from "./Working";
+import { Working } from "../../components/working/Working";
 
 type Props = { onPick: (sheet: PickedSheet) => void };
 
@@ -22,7 +22,7 @@ export const Overview = ({ onPick }: Props): ReactNode => {
   const pickSheet = usePickSheet();
   const exportTable = useExportTable();
   const { progress, failure, start, cancel } = useWork();
-  if (progress) return <Working progress={progress} onCancel={cancel} />;
+  if (progress) return <Working {...progress} onCancel={cancel} />;
 
   const pick = (): void =>
     start("reading", async (watcher) => {

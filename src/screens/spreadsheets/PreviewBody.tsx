@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { Body } from "../../components/screen/Body";
-import type { PickedSheet, Preview } from "../../services/spreadsheet-preview";
+import type { PickedSheet, Preview } from "../../services/spreadsheets/preview";
 import { layoutAs, type Layout } from "../../spreadsheets/table";
 import { Columns } from "./Columns";
 import { GroupSection } from "./GroupSection";

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import type { PickedSheet } from "../../services/spreadsheet-preview";
+import type { PickedSheet } from "../../services/spreadsheets/preview";
 import { layoutAs, suggestLayout, type Layout } from "../../spreadsheets/table";
 import { ImportPreview } from "./ImportPreview";
 import { ImportResult, type Outcome } from "./ImportResult";

@@ -5,7 +5,7 @@ import { Figure } from "../../components/figure/Figure";
 import { Caption } from "../../components/type/Caption";
 import { Warning } from "../../components/type/Warning";
 import { FREE_LIMIT } from "../../rules/limits";
-import type { Preview } from "../../services/spreadsheet-preview";
+import type { Preview } from "../../services/spreadsheets/preview";
 import { KEY_FIELD } from "../../spreadsheets/fields";
 import { assumptionsOf, hasKeyColumn } from "../../spreadsheets/table";
 

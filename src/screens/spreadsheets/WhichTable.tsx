@@ -7,7 +7,7 @@ import { Section } from "../../components/section/Section";
 import { Caption } from "../../components/type/Caption";
 import { Type } from "../../components/type/Type";
 import { dotted } from "../../locales/amounts";
-import type { PickedSheet } from "../../services/spreadsheet-preview";
+import type { PickedSheet } from "../../services/spreadsheets/preview";
 import type { Table } from "../../spreadsheets/fields";
 import { shortened } from "../../spreadsheets/remarks";
 import { TableChoice } from "./TableChoice";

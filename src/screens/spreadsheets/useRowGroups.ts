@@ -3,7 +3,7 @@ import { useAmounts, useDates } from "../../hooks/format";
 import { dotted, nameOrDeleted } from "../../locales/amounts";
 import type { en } from "../../locales/en";
 import { wallTimeOf } from "../../rules/time";
-import type { Preview } from "../../services/spreadsheet-preview";
+import type { Preview } from "../../services/spreadsheets/preview";
 import { blendOf, labelOf } from "../../spreadsheets/names";
 import type { CardFacts, PipeFacts, SessionFacts } from "../../spreadsheets/own-format";
 import type { RecordPlan } from "../../spreadsheets/records-plan";

@@ -1,5 +1,5 @@
-import { zipWriter } from "../archive/zip-writer";
-import type { Db } from "../database";
+import { zipWriter } from "../../archive/zip-writer";
+import type { Db } from "../../database";
 import {
   BACKUP_FORMAT,
   BACKUP_MAX,
@@ -10,15 +10,15 @@ import {
   partPath,
   SETTINGS_PATH,
   type Manifest,
-} from "../validation/backup";
-import { RECORD_KINDS, totalOf, type RecordKind } from "../validation/backup-records";
-import { beginAudit, type Audit } from "./backup-audit";
-import { sizeOf, withFile } from "./backup-files";
-import { surveyPhotos } from "./backup-photos";
-import { BackupError } from "./backup-problem";
-import { beginStage, RECORD_WORK, type Advance, type Job, type Stage } from "./backup-progress";
-import { countRecords, readLastSeq, readPages } from "./backup-tables";
-import type { Collection } from "./collection";
+} from "../../validation/backup";
+import { RECORD_KINDS, totalOf, type RecordKind } from "../../validation/backup-records";
+import { beginAudit, type Audit } from "./audit";
+import { sizeOf, withFile } from "../files";
+import { surveyPhotos } from "./photos";
+import { BackupError } from "./problem";
+import { beginStage, RECORD_WORK, type Advance, type Job, type Stage } from "./progress";
+import { countRecords, readLastSeq, readPages } from "./tables";
+import type { Collection } from "../collection";
 
 /** A part ends with the record that takes it past this many characters. */
 const PART_LENGTH = 128 * 1024;

@@ -1,14 +1,12 @@
-import type { Db } from "../database";
-import { cards, pipes, sessions } from "../database/tables";
-import { isoText } from "../spreadsheets/dates";
-import type { Table } from "../spreadsheets/fields";
-import { CARD_COLUMNS, csvText, PIPE_COLUMNS, SESSION_COLUMNS } from "../spreadsheets/own-format";
-import { between, paceFor, type Pace, type Watcher } from "../spreadsheets/pace";
-import type { Collection } from "./collection";
-import { writeFile } from "./photos";
-import { readAllCards, readAllPipes, readSessionFacts } from "./spreadsheet-records";
-
-const FOLDER = "exports";
+import type { Db } from "../../database";
+import { cards, pipes, sessions } from "../../database/tables";
+import { isoText } from "../../spreadsheets/dates";
+import type { Table } from "../../spreadsheets/fields";
+import { CARD_COLUMNS, csvText, PIPE_COLUMNS, SESSION_COLUMNS } from "../../spreadsheets/own-format";
+import { between, paceFor, type Pace, type Watcher } from "../../pace";
+import type { Collection } from "../collection";
+import { EXPORTS_FOLDER, sweepFolder, writeFile } from "../files";
+import { readAllCards, readAllPipes, readSessionFacts } from "./records";
 
 const WRITERS: Record<Table, (db: Db, pace: Pace) => Promise<string>> = {
   pipes: async (db, pace) => csvText(PIPE_COLUMNS, await readAllPipes(db), pace),
@@ -32,12 +30,11 @@ export const exportTable = async (
 ): Promise<void> => {
   const { files, documents, clock } = device;
   const text = await database.read((db) => WRITERS[table](db, paceFor(watcher)));
-  for (const name of await files.list(FOLDER))
-    if (name.endsWith(".csv")) await files.remove(`${FOLDER}/${name}`);
+  await sweepFolder(files, EXPORTS_FOLDER, (earlier) => earlier.endsWith(".csv"));
 
   const now = clock.now();
   const today = isoText({ startedAt: now, utcOffset: clock.zone(now) }).slice(0, 10);
-  const path = `${FOLDER}/briarwise-${table}-${today}.csv`;
+  const path = `${EXPORTS_FOLDER}/briarwise-${table}-${today}.csv`;
   await writeFile(files, path, new TextEncoder().encode(text));
   await documents.share(path, "csv");
 };

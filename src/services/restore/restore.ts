@@ -1,14 +1,14 @@
-import { lastRestore } from "../database/tables";
-import type { ByteReader } from "../device";
-import { BackupError } from "./backup-problem";
-import { stopIfCancelled, type Job } from "./backup-progress";
-import { writeBackup } from "./backup-write";
-import type { Collection } from "./collection";
-import { checkBackup, type CheckedBackup, type RestorePreview } from "./restore-check";
-import { finishRestore } from "./restore-finish";
-import { discardInBatches, unpackPhotos, type IncomingPhoto } from "./restore-photos";
-import { replaceRecords } from "./restore-records";
-import { newSafetyPath, openSafetyCopy } from "./restore-safety-copy";
+import { lastRestore } from "../../database/tables";
+import type { ByteReader } from "../../device";
+import { BackupError } from "../backup/problem";
+import { stopIfCancelled, type Job } from "../backup/progress";
+import { writeBackup } from "../backup/write";
+import type { Collection } from "../collection";
+import { checkBackup, type CheckedBackup, type RestorePreview } from "./check";
+import { finishRestore } from "./finish";
+import { discardInBatches, unpackPhotos, type IncomingPhoto } from "./photos";
+import { replaceRecords } from "./records";
+import { newSafetyPath, openSafetyCopy } from "./safety-copy";
 
 export type RestoreSource = "file" | "safetyCopy";
 

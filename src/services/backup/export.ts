@@ -1,8 +1,8 @@
-import { toWallTime } from "../rules/time";
-import { EXPORTS_FOLDER, sweepFolder } from "./backup-files";
-import { stopIfCancelled, type Job } from "./backup-progress";
-import { writeBackup } from "./backup-write";
-import type { Collection } from "./collection";
+import { toWallTime } from "../../rules/time";
+import { EXPORTS_FOLDER, sweepFolder } from "../files";
+import { stopIfCancelled, type Job } from "./progress";
+import { writeBackup } from "./write";
+import type { Collection } from "../collection";
 
 const PREFIX = "briarwise-backup-";
 

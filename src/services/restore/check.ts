@@ -1,24 +1,24 @@
-import type { ZipEntry } from "../archive/zip-directory";
-import { unpackEntry } from "../archive/zip-entry";
-import type { Db } from "../database";
-import type { ByteReader } from "../device";
-import type { Instant } from "../rules/time";
-import { BACKUP_MAX, type BackupSettings } from "../validation/backup";
+import type { ZipEntry } from "../../archive/zip-directory";
+import { unpackEntry } from "../../archive/zip-entry";
+import type { Db } from "../../database";
+import type { ByteReader } from "../../device";
+import type { Instant } from "../../rules/time";
+import { BACKUP_MAX, type BackupSettings } from "../../validation/backup";
 import {
   fieldsOf,
   totalOf,
   type BackupRecords,
   type Counts,
   type RecordKind,
-} from "../validation/backup-records";
-import { changesTo } from "../validation/fields";
-import { sizeOf } from "./backup-files";
-import { packedPhotoPath } from "./backup-photos";
-import { beginStage, RECORD_WORK, type Job } from "./backup-progress";
-import { entryAt, openBackup, readParts, type OpenBackup } from "./backup-read";
-import { countRecords, readByKey } from "./backup-tables";
-import type { Collection } from "./collection";
-import { PHOTO_SIZES, type PhotoSize } from "./photos";
+} from "../../validation/backup-records";
+import { changesTo } from "../../validation/fields";
+import { sizeOf } from "../files";
+import { packedPhotoPath } from "../backup/photos";
+import { beginStage, RECORD_WORK, type Job } from "../backup/progress";
+import { entryAt, openBackup, readParts, type OpenBackup } from "../backup/read";
+import { countRecords, readByKey } from "../backup/tables";
+import type { Collection } from "../collection";
+import { PHOTO_SIZES, type PhotoSize } from "../photos";
 
 export type RestorePreview = {
   createdAt: Instant;

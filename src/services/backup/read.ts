@@ -1,6 +1,6 @@
-import { readDirectory, type ZipEntry } from "../archive/zip-directory";
-import { readEntry } from "../archive/zip-entry";
-import type { ByteReader } from "../device";
+import { readDirectory, type ZipEntry } from "../../archive/zip-directory";
+import { readEntry } from "../../archive/zip-entry";
+import type { ByteReader } from "../../device";
 import {
   BACKUP_MAX,
   BACKUP_VERSION,
@@ -13,12 +13,12 @@ import {
   SETTINGS_PATH,
   type BackupSettings,
   type Manifest,
-} from "../validation/backup";
-import { RECORD_KINDS, type BackupRecords, type RecordKind } from "../validation/backup-records";
-import { beginAudit, parseAt } from "./backup-audit";
-import { sizeOf } from "./backup-files";
-import { BackupError } from "./backup-problem";
-import type { Advance } from "./backup-progress";
+} from "../../validation/backup";
+import { RECORD_KINDS, type BackupRecords, type RecordKind } from "../../validation/backup-records";
+import { beginAudit, parseAt } from "./audit";
+import { sizeOf } from "../files";
+import { BackupError } from "./problem";
+import type { Advance } from "./progress";
 
 /** What the largest backup comes to as a zip, with its headers and with the hidden files that a Mac adds. */
 const ZIP_MAX = { bytes: BACKUP_MAX.bytes * 1.05, entries: 120_000 };

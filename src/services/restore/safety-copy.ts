@@ -1,8 +1,8 @@
-import type { Db } from "../database";
-import type { ByteReader, Device } from "../device";
-import type { Instant } from "../rules/time";
-import { SAFETY_FOLDER } from "./backup-files";
-import { readLastRestore } from "./restore-finish";
+import type { Db } from "../../database";
+import type { ByteReader, Device } from "../../device";
+import type { Instant } from "../../rules/time";
+import { SAFETY_FOLDER } from "../files";
+import { readLastRestore } from "./finish";
 
 /** The name starts with the time, so that showing the copy's date needs no unpacking. */
 export const newSafetyPath = ({ clock, newId }: Device): string =>

@@ -1,6 +1,6 @@
 import type { ZodType } from "zod";
-import { RECORD_SCHEMAS, type BackupRecords, type RecordKind } from "../validation/backup-records";
-import { BackupError } from "./backup-problem";
+import { RECORD_SCHEMAS, type BackupRecords, type RecordKind } from "../../validation/backup-records";
+import { BackupError } from "./problem";
 
 /** Parses what was found at `place` in a backup, or names the first field at fault. */
 export const parseAt = <Value>(place: string, schema: ZodType<Value>, found: unknown): Value => {

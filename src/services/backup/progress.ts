@@ -1,7 +1,5 @@
-import { BackupError } from "./backup-problem";
-
-/** How long work may keep the screen waiting, in milliseconds. */
-const SLICE = 30;
+import { pauses } from "../../pace";
+import { BackupError } from "./problem";
 
 export type Stage = "exporting" | "checking" | "unpacking" | "safeguarding" | "replacing" | "tidying";
 export type Progress = { stage: Stage; percent: number };
@@ -20,7 +18,7 @@ export const beginStage = (job: Job, stage: Stage, total = 0): Advance => {
   const { onProgress } = job;
   let done = 0;
   let shown = 0;
-  let resumedAt = performance.now();
+  const pause = pauses();
   onProgress?.({ stage, percent: 0 });
 
   return async (work) => {
@@ -28,11 +26,7 @@ export const beginStage = (job: Job, stage: Stage, total = 0): Advance => {
     const percent = Math.min(100, Math.floor((100 * done) / Math.max(1, total)));
     if (percent > shown) onProgress?.({ stage, percent });
     shown = percent;
-    // The phone's file calls are synchronous underneath, so awaiting them lets no touch or frame through.
-    if (performance.now() - resumedAt >= SLICE) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      resumedAt = performance.now();
-    }
+    await pause();
     stopIfCancelled(job);
   };
 };

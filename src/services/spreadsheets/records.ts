@@ -1,10 +1,10 @@
 import { and, eq, gt, sql } from "drizzle-orm";
-import type { Db } from "../database";
-import type { Card, Pipe } from "../database/records";
-import { cards, pipes, sessions } from "../database/tables";
-import type { Instant } from "../rules/time";
-import type { SessionFacts } from "../spreadsheets/own-format";
-import type { Pace } from "../spreadsheets/pace";
+import type { Db } from "../../database";
+import type { Card, Pipe } from "../../database/records";
+import { cards, pipes, sessions } from "../../database/tables";
+import type { Instant } from "../../rules/time";
+import type { SessionFacts } from "../../spreadsheets/own-format";
+import type { Pace } from "../../pace";
 
 // Records come in the order in which they were entered, so that an imported file keeps its order.
 

@@ -4,16 +4,27 @@ export type Pace = (fraction: number) => Promise<void>;
 export type Watcher = { onProgress?: (fraction: number) => void; signal?: AbortSignal };
 
 const BATCH = 200;
-const BUSY_MS = 40;
+/** How long work may keep the screen waiting. */
+const BUSY_MS = 30;
+
+/**
+ * Makes the pause that long work awaits between its steps, and that lets a touch or a frame through when one is due.
+ * Awaiting the phone's file calls does not: they are synchronous underneath.
+ */
+export const pauses = (): ((onPause?: () => void) => Promise<void>) => {
+  let resumedAt = performance.now();
+  return async (onPause) => {
+    if (performance.now() - resumedAt < BUSY_MS) return;
+    onPause?.();
+    await new Promise((resolve) => setTimeout(resolve));
+    resumedAt = performance.now();
+  };
+};
 
 export const paceFor = ({ onProgress, signal }: Watcher = {}): Pace => {
-  let restedAt = performance.now();
+  const pause = pauses();
   return async (fraction) => {
-    if (performance.now() - restedAt >= BUSY_MS) {
-      onProgress?.(fraction);
-      await new Promise((resolve) => setTimeout(resolve));
-      restedAt = performance.now();
-    }
+    await pause(() => onProgress?.(fraction));
     if (signal?.aborted) throw new Error("Cancelled");
   };
 };

@@ -1,6 +1,6 @@
 import { getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
-import type { Db } from "../database";
+import type { Db } from "../../database";
 import {
   cards,
   dryingEstimates,
@@ -9,14 +9,14 @@ import {
   recordingOrder,
   sessions,
   stockEntries,
-} from "../database/tables";
+} from "../../database/tables";
 import {
   fieldsOf,
   RECORD_KINDS,
   type BackupRecords,
   type Counts,
   type RecordKind,
-} from "../validation/backup-records";
+} from "../../validation/backup-records";
 
 const PAGE = 400;
 

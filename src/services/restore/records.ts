@@ -1,6 +1,6 @@
 import { eq, inArray } from "drizzle-orm";
-import type { Db } from "../database";
-import { insertMany } from "../database/insert-many";
+import type { Db } from "../../database";
+import { insertMany } from "../../database/insert-many";
 import {
   cards,
   dryingEstimates,
@@ -9,16 +9,16 @@ import {
   pipes,
   sessions,
   stockEntries,
-} from "../database/tables";
-import { fold, nameOrderKey } from "../rules/search";
-import { replay } from "../rules/stock";
-import { RECORD_KINDS, totalOf, type BackupRecords, type RecordKind } from "../validation/backup-records";
-import { beginStage, type Advance, type Job } from "./backup-progress";
-import { readParts, type OpenBackup } from "./backup-read";
-import { readLastSeq, TABLES } from "./backup-tables";
-import { readLedger, takeSeq } from "./ledger";
-import { required } from "./refusal";
-import type { IncomingPhoto } from "./restore-photos";
+} from "../../database/tables";
+import { fold, nameOrderKey } from "../../rules/search";
+import { replay } from "../../rules/stock";
+import { RECORD_KINDS, totalOf, type BackupRecords, type RecordKind } from "../../validation/backup-records";
+import { beginStage, type Advance, type Job } from "../backup/progress";
+import { readParts, type OpenBackup } from "../backup/read";
+import { readLastSeq, TABLES } from "../backup/tables";
+import { readLedger, takeSeq } from "../ledger";
+import { required } from "../refusal";
+import type { IncomingPhoto } from "./photos";
 
 /** Working out a card's stock takes about as long as inserting this many records. */
 const STOCK_WORK = 20;

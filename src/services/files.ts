@@ -16,6 +16,9 @@ export const withFile = async <File extends { close: () => Promise<void> } | nul
   }
 };
 
+export const writeFile = (files: Files, path: string, bytes: Uint8Array): Promise<void> =>
+  withFile(files.create(path), (file) => file.write(bytes));
+
 /** Removes a folder's stale files, by default all of them. What fails is left for the next launch. */
 export const sweepFolder = async (
   files: Files,

@@ -1,8 +1,8 @@
-import type { Db } from "../database";
-import { lastRestore } from "../database/tables";
-import { backupSettingsSchema } from "../validation/backup";
-import { SAFETY_FOLDER, sweepFolder } from "./backup-files";
-import type { Collection } from "./collection";
+import type { Db } from "../../database";
+import { lastRestore } from "../../database/tables";
+import { backupSettingsSchema } from "../../validation/backup";
+import { SAFETY_FOLDER, sweepFolder } from "../files";
+import type { Collection } from "../collection";
 
 export const readLastRestore = (db: Db): Promise<typeof lastRestore.$inferSelect | undefined> =>
   db.select().from(lastRestore).get();

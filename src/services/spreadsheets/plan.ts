@@ -1,17 +1,17 @@
-import type { Db } from "../database";
-import type { Card, Pipe } from "../database/records";
-import { DAY } from "../rules/time";
-import type { Micrograms } from "../rules/weight";
-import type { Table } from "../spreadsheets/fields";
-import { blendOf } from "../spreadsheets/names";
-import { CARD_COLUMNS, PIPE_COLUMNS, type PipeFacts } from "../spreadsheets/own-format";
-import { between, type Pace } from "../spreadsheets/pace";
-import type { Ask } from "../spreadsheets/questions";
-import { planRecords, type RecordPlan } from "../spreadsheets/records-plan";
-import { planSessions, type SessionsPlan } from "../spreadsheets/sessions-plan";
-import type { Lined, TableRows } from "../spreadsheets/table";
-import type { CardRow } from "../spreadsheets/tobacco-rows";
-import { readAllCards, readAllPipes, readSessionFacts } from "./spreadsheet-records";
+import type { Db } from "../../database";
+import type { Card, Pipe } from "../../database/records";
+import { DAY } from "../../rules/time";
+import type { Micrograms } from "../../rules/weight";
+import type { Table } from "../../spreadsheets/fields";
+import { blendOf } from "../../spreadsheets/names";
+import { CARD_COLUMNS, PIPE_COLUMNS, type PipeFacts } from "../../spreadsheets/own-format";
+import { between, type Pace } from "../../pace";
+import type { Ask } from "../../spreadsheets/questions";
+import { planRecords, type RecordPlan } from "../../spreadsheets/records-plan";
+import { planSessions, type SessionsPlan } from "../../spreadsheets/sessions-plan";
+import type { Lined, TableRows } from "../../spreadsheets/table";
+import type { CardRow } from "../../spreadsheets/tobacco-rows";
+import { readAllCards, readAllPipes, readSessionFacts } from "./records";
 
 export type ImportPlan =
   | ({ table: "pipes" } & RecordPlan<Lined<PipeFacts>, Pipe>)

@@ -1,4 +1,4 @@
-import { ZipError, type ZipProblem } from "../archive/zip-error";
+import { ZipError, type ZipProblem } from "../../archive/zip-error";
 
 export type BackupProblem =
   | ZipProblem

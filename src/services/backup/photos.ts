@@ -1,9 +1,9 @@
-import type { Db } from "../database";
-import { pipePhotos } from "../database/tables";
-import type { Files } from "../device";
-import { withFile } from "./backup-files";
-import type { Advance } from "./backup-progress";
-import { PHOTO_SIZES, photoPath, type PhotoSize } from "./photos";
+import type { Db } from "../../database";
+import { pipePhotos } from "../../database/tables";
+import type { Files } from "../../device";
+import { withFile } from "../files";
+import type { Advance } from "./progress";
+import { PHOTO_SIZES, photoPath, type PhotoSize } from "../photos";
 
 /** In a backup a photo goes by its id. Its file name belongs to one phone. */
 export const packedPhotoPath = (size: PhotoSize, photoId: string): string =>

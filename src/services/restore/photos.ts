@@ -1,12 +1,12 @@
-import { unpackEntry } from "../archive/zip-entry";
-import { insertMany } from "../database/insert-many";
-import { loosePhotos } from "../database/tables";
-import type { ByteReader } from "../device";
-import { sizeOf, withFile } from "./backup-files";
-import { beginStage, type Job } from "./backup-progress";
-import type { Collection } from "./collection";
-import { discardLoosePhotos, photoPath } from "./photos";
-import type { PackedPhoto } from "./restore-check";
+import { unpackEntry } from "../../archive/zip-entry";
+import { insertMany } from "../../database/insert-many";
+import { loosePhotos } from "../../database/tables";
+import type { ByteReader } from "../../device";
+import { sizeOf, withFile } from "../files";
+import { beginStage, type Job } from "../backup/progress";
+import type { Collection } from "../collection";
+import { discardLoosePhotos, photoPath } from "../photos";
+import type { PackedPhoto } from "./check";
 
 const DISCARD_BATCH = 50;
 

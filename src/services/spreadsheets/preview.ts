@@ -1,12 +1,12 @@
-import type { ByteReader } from "../device";
-import { mayAdd } from "../rules/limits";
-import { between, paceFor, type Watcher } from "../spreadsheets/pace";
-import { newInterview, unanswered } from "../spreadsheets/questions";
-import { MAX_MEGABYTES, readSheet, UnreadableSheet, type Sheet } from "../spreadsheets/sheet";
-import { hasKeyColumn, readTable, type Layout, type TableReading } from "../spreadsheets/table";
-import { readAllowance } from "./allowance";
-import type { Collection } from "./collection";
-import { countsOf, LIMITED_TABLES, planImport, type ImportCounts, type ImportPlan } from "./spreadsheet-plan";
+import type { ByteReader } from "../../device";
+import { mayAdd } from "../../rules/limits";
+import { between, paceFor, type Watcher } from "../../pace";
+import { newInterview, unanswered } from "../../spreadsheets/questions";
+import { MAX_MEGABYTES, readSheet, UnreadableSheet, type Sheet } from "../../spreadsheets/sheet";
+import { hasKeyColumn, readTable, type Layout, type TableReading } from "../../spreadsheets/table";
+import { readAllowance } from "../allowance";
+import type { Collection } from "../collection";
+import { countsOf, LIMITED_TABLES, planImport, type ImportCounts, type ImportPlan } from "./plan";
 
 export type PickedSheet = Sheet & { name: string };
 

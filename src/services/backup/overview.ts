@@ -1,9 +1,9 @@
-import type { Instant } from "../rules/time";
-import type { Counts } from "../validation/backup-records";
-import { withFile } from "./backup-files";
-import { countRecords } from "./backup-tables";
-import type { Collection } from "./collection";
-import { openSafetyCopy } from "./restore-safety-copy";
+import type { Instant } from "../../rules/time";
+import type { Counts } from "../../validation/backup-records";
+import { withFile } from "../files";
+import { countRecords } from "./tables";
+import type { Collection } from "../collection";
+import { openSafetyCopy } from "../restore/safety-copy";
 
 export type BackupOverview = { counts: Counts; safetyCopy: { madeAt: Instant; size: number } | null };
 

@@ -1,18 +1,11 @@
-import { between, paceFor, type Pace, type Watcher } from "../spreadsheets/pace";
-import { newInterview, unanswered } from "../spreadsheets/questions";
-import type { RecordPlan } from "../spreadsheets/records-plan";
-import { requireRoom } from "./allowance";
-import type { Collection } from "./collection";
-import { countsOf, LIMITED_TABLES, planImport, type ImportCounts } from "./spreadsheet-plan";
-import type { Preview } from "./spreadsheet-preview";
-import {
-  fillCard,
-  fillPipe,
-  insertCards,
-  insertPipes,
-  insertSessions,
-  type Writing,
-} from "./spreadsheet-writes";
+import { between, paceFor, type Pace, type Watcher } from "../../pace";
+import { newInterview, unanswered } from "../../spreadsheets/questions";
+import type { RecordPlan } from "../../spreadsheets/records-plan";
+import { requireRoom } from "../allowance";
+import type { Collection } from "../collection";
+import { countsOf, LIMITED_TABLES, planImport, type ImportCounts } from "./plan";
+import type { Preview } from "./preview";
+import { fillCard, fillPipe, insertCards, insertPipes, insertSessions, type Writing } from "./writes";
 
 const writeRecords = async <Row, Held>(
   writing: Writing,
