@@ -2,7 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import type { Documents } from "..";
-import { ownFile, readerOf, removeFile } from "./files";
+import { dropCopy, ownFile, readerOf } from "./files";
 
 const TYPES = {
   zip: { mimeType: "application/zip", UTI: "public.zip-archive" },
@@ -14,9 +14,8 @@ export const systemDocuments: Documents = {
   pick: async () => {
     const picked = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
     if (!picked) return null;
-    const copy = new File(picked.uri);
-    const reader = readerOf(copy);
-    return { ...reader, name: picked.name, close: () => reader.close().finally(() => removeFile(copy)) };
+    const reader = readerOf(new File(picked.uri));
+    return { ...reader, name: picked.name, close: () => reader.close().finally(() => dropCopy(picked.uri)) };
   },
   share: (path, kind) => shareAsync(ownFile(path).uri, TYPES[kind]),
 };

@@ -3,8 +3,13 @@ import type { ByteReader, Files } from "..";
 
 export const ownFile = (path: string): File => new File(Paths.document, path);
 
-export const removeFile = (file: File): void => {
+const removeFile = (file: File): void => {
   if (file.exists) file.delete();
+};
+
+/** Android's photo picker does not copy a file of unknown type: a `content:` address is the user's original. */
+export const dropCopy = (uri: string): void => {
+  if (uri.startsWith("file:")) removeFile(new File(uri));
 };
 
 export const readerOf = (file: File): ByteReader => {

@@ -5,7 +5,7 @@ import type { Device } from "..";
 import { systemClock } from "./clock";
 import { systemCues } from "./cues";
 import { systemDocuments } from "./documents";
-import { documentFolder, removeFile } from "./files";
+import { documentFolder, dropCopy } from "./files";
 import { mmkvStore } from "./key-values";
 import { systemLocale } from "./locale";
 import { foregroundLocation } from "./location";
@@ -23,7 +23,7 @@ export const phoneDevice = (): Device => ({
   clock: systemClock,
   locale: systemLocale(),
   newId: randomUUID,
-  photos: photoPicker({ read: (uri) => new File(uri).bytes(), drop: (uri) => removeFile(new File(uri)) }),
+  photos: photoPicker({ read: (uri) => new File(uri).bytes(), drop: dropCopy }),
   notifications: localNotifications(),
   location: foregroundLocation,
   cues: systemCues,
