@@ -5,6 +5,11 @@ import { t } from "../../locales";
 
 const CHANNEL = "low-stock";
 
+/** Android lets the user block the channel and leave the app's permission granted. */
+const channelBlocked = async (): Promise<boolean> =>
+  Platform.OS === "android" &&
+  (await Expo.getNotificationChannelAsync(CHANNEL))?.importance === Expo.AndroidImportance.NONE;
+
 export const localNotifications = (): Notifications => {
   // Without a handler, nothing shows while the app is open, which is when these alerts arise.
   Expo.setNotificationHandler({
@@ -19,7 +24,7 @@ export const localNotifications = (): Notifications => {
   return {
     isRefused: async () => {
       const { granted, canAskAgain } = await Expo.getPermissionsAsync();
-      return !granted && !canAskAgain;
+      return (!granted && !canAskAgain) || channelBlocked();
     },
     requestPermission: async () => {
       // Android shows its prompt only once there is a channel.
@@ -29,7 +34,7 @@ export const localNotifications = (): Notifications => {
           importance: Expo.AndroidImportance.HIGH,
         });
       }
-      return (await Expo.requestPermissionsAsync()).granted;
+      return (await Expo.requestPermissionsAsync()).granted && !(await channelBlocked());
     },
     show: async ({ title, body, cardId }) => {
       const trigger = Platform.OS === "android" ? { channelId: CHANNEL } : null;
