@@ -1,4 +1,7 @@
-import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type AndroidNativeProps,
+} from "@react-native-community/datetimepicker";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import type { DateTimeInputProps } from "..";
@@ -31,11 +34,12 @@ export const SystemDateTimeInput = ({ label, value, latest, onChange }: DateTime
       />
     );
   }
+  const firstDayOfWeek = locale.firstWeekday as AndroidNativeProps["firstDayOfWeek"];
   return (
     <ButtonRow>
       <Button
         label={dates.day(value)}
-        onPress={() => DateTimePickerAndroid.open({ ...picker, mode: "date" })}
+        onPress={() => DateTimePickerAndroid.open({ ...picker, mode: "date", firstDayOfWeek })}
       />
       <Button
         label={dates.time(value)}

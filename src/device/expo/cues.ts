@@ -18,6 +18,7 @@ export const systemCues: Cues = {
     }
     player.play();
   },
-  vibrate: () => notificationAsync(NotificationFeedbackType.Warning),
+  // The longest pattern that there is: the phone may be lying on a table.
+  vibrate: () => notificationAsync(NotificationFeedbackType.Error),
   keepScreenOn: (on) => (on ? activateKeepAwakeAsync(AWAKE_FOR) : deactivateKeepAwake(AWAKE_FOR)),
 };
