@@ -17,6 +17,8 @@ module.exports = {
       fixed: ["14px", "18px"],
       small: ["0.875rem", "1.25rem"],
       body: ["1.0625rem", "1.5rem"],
+      // Without a line height, which iOS would add above the text of a field.
+      input: "1.0625rem",
       large: ["1.25rem", "1.625rem"],
       longTitle: ["17px", "22px"],
       title: ["24px", "30px"],

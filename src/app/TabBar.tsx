@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Icon } from "../components/icon/Icon";
 import { Tap } from "../components/tap/Tap";
 import { Type } from "../components/type/Type";
@@ -14,6 +14,9 @@ const TABS = {
   Sessions: { icon: "ledger", title: "sessions.title" },
   Statistics: { icon: "bars", title: "statistics.title" },
 } as const;
+
+/** iOS has no trait for a tab. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactNode => {
   const { t } = useTranslation();
@@ -31,7 +34,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Tap
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               label={t(title)}
               aria-selected={selected}
               onPress={() => navigation.navigate(name)}

@@ -10,6 +10,7 @@ import {
   settle,
   startPipe,
   startSession,
+  TAB,
   type,
   withProductionEntry,
   wait,
@@ -160,7 +161,7 @@ test("the system's picker sets a session's start, and statistics count it", asyn
   await press("Save");
   await press("Take from stock");
   await press("Back");
-  await press("Statistics", "tab");
+  await press("Statistics", TAB);
   await press("Month", "radio");
   shows("March 2027");
   shows("1 · 3 g");
@@ -168,7 +169,7 @@ test("the system's picker sets a session's start, and statistics count it", asyn
 
 test("a running timer keeps the screen on, and chimes and vibrates at each interval", async () => {
   await launchAsAdult();
-  await press("Sessions", "tab");
+  await press("Sessions", TAB);
   await press("Timer");
   await type("Interval (s)", "5");
   await press("Start");

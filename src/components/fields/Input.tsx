@@ -1,7 +1,17 @@
 import { useState, type ReactNode, type Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { Platform, TextInput, View, type TextInputProps } from "react-native";
 import { COLORS } from "../../theme";
 import { Type } from "../type/Type";
+
+/** Android paints the selection in exactly the colour given, which would hide the text. */
+const SELECTION =
+  Platform.OS === "android"
+    ? {
+        selectionColor: `${COLORS.accent}66`,
+        cursorColor: COLORS.accent,
+        selectionHandleColor: COLORS.accent,
+      }
+    : { selectionColor: COLORS.accent };
 
 export type InputProps = TextInputProps & {
   label: string;
@@ -32,10 +42,10 @@ export const Input = ({
         textAlignVertical={multiline ? "top" : "center"}
         keyboardAppearance="dark"
         placeholderTextColor={COLORS.muted}
-        selectionColor={COLORS.accent}
+        {...SELECTION}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        className={`min-w-0 flex-1 ${centred ? "px-1 text-center" : "px-3"} py-2 font-regular text-body text-text web:outline-none ${multiline ? "min-h-[112px]" : "min-h-12"}`}
+        className={`min-w-0 flex-1 ${centred ? "px-1 text-center" : "px-3"} py-2 font-regular text-input text-text web:outline-none ${multiline ? "min-h-[112px]" : "min-h-12"}`}
       />
       {unit !== undefined && (
         <Type tone="muted" className="pr-3" aria-hidden>

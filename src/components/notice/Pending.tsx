@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 import type { Reading } from "../../hooks/queries";
-import { COLORS } from "../../theme";
 import { Screen } from "../screen/Screen";
+import { Spinner } from "../spinner/Spinner";
 import { Failure } from "./Failure";
 import { FullNotice } from "./Notice";
 
@@ -27,7 +26,7 @@ export const Pending = ({ reading }: Props): ReactNode => {
     );
   if (reading.data === null)
     return <FullNotice title={t("errors.deletedTitle")} message={t("errors.deletedMessage")} />;
-  return slow && <ActivityIndicator aria-label={t("common.loading")} color={COLORS.accent} className="p-8" />;
+  return slow && <Spinner label={t("common.loading")} className="p-8" />;
 };
 
 export const PendingScreen = ({ title, reading }: Props & { title: string }): ReactNode => (

@@ -1,6 +1,5 @@
 export const drying = {
   title: "Drying",
-  weather: "Weather",
   useLocation: "Use my location",
   city: "City",
   useCity: "Use this city",

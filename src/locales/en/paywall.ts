@@ -24,5 +24,4 @@ export const paywall = {
   active: "Active",
   expired: "Expired",
   until: "Paid until",
-  counter: "{{held}} of {{limit}} free places used",
 };

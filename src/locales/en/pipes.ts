@@ -37,7 +37,6 @@ export const pipes = {
   bowlSizeHint: "Leave empty to use your usual {{size}}.",
   inRotation: "In rotation",
   inRotationHint: "Turn off for a pipe on display, in repair or sold.",
-  sessionCount: "Sessions",
   lastUsed: "Last used",
   never: "Never",
   mostSmoked: "Most smoked in it",

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { Keyboard } from "react-native";
 import { Button } from "../../components/button/Button";
 import { LevelField } from "../../components/fields/LevelField";
 import { PickOrType } from "../../components/fields/PickOrType";
@@ -11,6 +11,7 @@ import { CardSelect } from "../../components/pickers/CardSelect";
 import { Body } from "../../components/screen/Body";
 import { Screen } from "../../components/screen/Screen";
 import { Section } from "../../components/section/Section";
+import { useAnnouncement } from "../../hooks/announcement";
 import { useCard } from "../../hooks/cards";
 import { useDevice } from "../../hooks/collection";
 import { useEstimateDrying } from "../../hooks/drying";
@@ -62,13 +63,13 @@ export const Drying = ({ route }: ScreenProps<"Drying">): ReactNode => {
     change("source", "weather");
   };
 
+  const result = minutes === null ? null : t("units.minutes", { count: minutes });
+  useAnnouncement(result);
   const action =
-    minutes === null ? (
+    result === null ? (
       <Button kind="primary" label={t("drying.estimate")} onPress={submit} />
     ) : (
-      <View role="status" aria-live="polite" className="shrink">
-        <Figure value={t("units.minutes", { count: minutes })} caption={t("drying.result")} />
-      </View>
+      <Figure value={result} caption={t("drying.result")} />
     );
   return (
     <Screen title={t("drying.title")} failure={failure} actions={action}>

@@ -8,6 +8,7 @@ import { Body } from "../../components/screen/Body";
 import { Screen } from "../../components/screen/Screen";
 import { Type } from "../../components/type/Type";
 import type { Plan } from "../../device";
+import { useAnnouncement } from "../../hooks/announcement";
 import { useFeedback } from "../../hooks/feedback";
 import { useProducts, usePurchase, useRestorePurchase } from "../../hooks/subscription";
 import { dotted } from "../../locales/amounts";
@@ -28,6 +29,8 @@ export const Paywall = ({ route, navigation }: ScreenProps<"Paywall">): ReactNod
   const plan = picked ?? products[0]?.plan;
   const state = outcome ?? (typeof offer === "string" ? offer : plan ? null : "unavailable");
   const busy = state === "waiting";
+  const status = state && (busy ? t("paywall.waiting") : t(`paywall.outcomes.${state}`));
+  useAnnouncement(status);
 
   const askStore = (call: () => Promise<StoreOutcome>): void =>
     attempt(async () => {
@@ -91,12 +94,11 @@ export const Paywall = ({ route, navigation }: ScreenProps<"Paywall">): ReactNod
       {state && (
         <Type
           role="status"
-          aria-live="polite"
           size="small"
           tone={state === "unreachable" ? "warning" : "accent"}
           className="shrink-0 bg-panel px-4 py-3"
         >
-          {state === "waiting" ? t("paywall.waiting") : t(`paywall.outcomes.${state}`)}
+          {status}
         </Type>
       )}
     </Screen>

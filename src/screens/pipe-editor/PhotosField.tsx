@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "../../components/button/Button";
 import { Field } from "../../components/fields/Field";
 import { PermissionNote } from "../../components/notice/PermissionNote";
 import { PipePhoto } from "../../components/pipe-picture/PipePhoto";
+import { Spinner } from "../../components/spinner/Spinner";
 import { Tap } from "../../components/tap/Tap";
 import type { PhotoOrigin } from "../../device";
 import { useFeedback } from "../../hooks/feedback";
@@ -13,7 +14,6 @@ import type { PhotoTaker } from "../../hooks/photos";
 import { dotted } from "../../locales/amounts";
 import { MAX } from "../../rules/limits";
 import type { TakenPhotos } from "../../services/photos";
-import { COLORS } from "../../theme";
 import type { PipeInput, PipeValues } from "../../validation/pipe-form";
 
 const moved = (names: readonly string[], name: string, to: number): string[] => {
@@ -79,13 +79,7 @@ export const PhotosField = ({ control, taker }: Props): ReactNode => {
               </View>
             </Tap>
           ))}
-          {state === "storing" && (
-            <ActivityIndicator
-              aria-label={t("photos.storing")}
-              color={COLORS.accent}
-              className="aspect-square w-1/4"
-            />
-          )}
+          {state === "storing" && <Spinner label={t("photos.storing")} className="aspect-square w-1/4" />}
         </View>
       )}
       <Button

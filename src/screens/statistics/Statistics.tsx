@@ -7,6 +7,7 @@ import { Pending } from "../../components/notice/Pending";
 import { Body } from "../../components/screen/Body";
 import { Screen } from "../../components/screen/Screen";
 import { Type } from "../../components/type/Type";
+import { useAnnouncement } from "../../hooks/announcement";
 import { useDates } from "../../hooks/format";
 import { useStatistics } from "../../hooks/sessions";
 import { PERIODS, type Period } from "../../rules/periods";
@@ -17,6 +18,8 @@ export const Statistics = (): ReactNode => {
   const dates = useDates();
   const [{ period, back }, show] = useState<{ period: Period; back: number }>({ period: "week", back: 0 });
   const stats = useStatistics(period, back);
+  const title = stats.data && dates.periodTitle(stats.data.period, stats.data);
+  useAnnouncement(title);
 
   return (
     <Screen kind="tab" title={t("statistics.title")}>
@@ -35,9 +38,7 @@ export const Statistics = (): ReactNode => {
               label={t("statistics.earlier")}
               onPress={() => show({ period, back: back + 1 })}
             />
-            <Type aria-live="polite" className="text-center">
-              {stats.data && dates.periodTitle(stats.data.period, stats.data)}
-            </Type>
+            <Type className="text-center">{title}</Type>
             <IconButton
               icon="right"
               tone="text"

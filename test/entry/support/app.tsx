@@ -1,12 +1,14 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Paths } from "expo-file-system";
 import type { ComponentType } from "react";
-import { AppRegistry } from "react-native";
+import { AppRegistry, Platform } from "react-native";
 import { newSqlite } from "../../support/sqlite";
 import { resetPhone } from "./phone";
 
 /** 10 March 2027 at 20:00, in whichever zone the test runs. */
 const NOW = new Date(2027, 2, 10, 20);
+
+export const TAB = Platform.OS === "ios" ? "button" : "tab";
 
 let Root: ComponentType;
 
@@ -63,7 +65,7 @@ export const startPipe = async () => {
 };
 
 export const addCard = async (grams: string) => {
-  await press("Tobacco", "tab");
+  await press("Tobacco", TAB);
   await press("Add custom");
   await type("Name", "Navy Flake");
   await type("Quantity (g)", grams);
