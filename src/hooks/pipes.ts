@@ -6,7 +6,7 @@ import { useClockValue } from "./clock";
 import { actionHook } from "./collection";
 import { readingHook, snapshotHook, type Reading } from "./queries";
 
-const useStoredPipes = readingHook(listPipes);
+const useStoredPipes = readingHook(listPipes, { eager: true });
 
 /** Every pipe in rotation order, which follows the clock. */
 export const usePipes = (): Reading<PipeRow[]> => {

@@ -13,6 +13,8 @@ type Options = {
   followsClock?: boolean;
   /** Forget the answer with its screen, so that an old one is never shown first. */
   transient?: boolean;
+  /** Read again even while out of view, for the list that a save returns to. */
+  eager?: boolean;
 };
 
 /** Records that did not change keep their identity wherever they moved to, so that their rows are not drawn again. */
@@ -36,7 +38,7 @@ export const readingHook = <Args extends unknown[], Data>(
     const { data, error, refetch } = useQuery({
       queryKey: [key, ...args],
       queryFn: () => service(collection, ...args),
-      enabled: useIsFocused(),
+      enabled: useIsFocused() || options.eager === true,
       placeholderData: keepPreviousData,
       structuralSharing: keepUnchanged,
       meta: options,

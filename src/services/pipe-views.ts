@@ -32,7 +32,8 @@ export const listPipes = async ({ database, device }: Collection): Promise<PipeR
   return inRotationOrder(byName, device.clock.now());
 };
 
-export type PipeRecord = Pipe & Rest & { photos: string[] };
+export type RestedPipe = Pipe & Rest;
+export type PipeRecord = RestedPipe & { photos: string[] };
 
 const wanted = sql.placeholder("pipeId");
 const pipeById = statement((db) =>
@@ -51,21 +52,24 @@ const photosOf = statement((db) =>
 
 export const mostSmokedIn = ranking("card", eq(sessions.pipeId, wanted), "use");
 
-export const readPipe = async (db: Db, pipeId: string | null): Promise<PipeRecord | null> => {
-  const pipe = pipeId === null ? null : await pipeById(db).get({ pipeId });
+export const readPipe = async (db: Db, pipeId: string | null): Promise<RestedPipe | null> =>
+  pipeId === null ? null : ((await pipeById(db).get({ pipeId })) ?? null);
+
+const readWithPhotos = async (db: Db, pipeId: string | null): Promise<PipeRecord | null> => {
+  const pipe = await readPipe(db, pipeId);
   if (!pipe) return null;
   const photos = await photosOf(db).all({ pipeId });
   return { ...pipe, photos: photos.map((photo) => photo.fileName) };
 };
 
 export const findPipe = ({ database }: Collection, pipeId: string | null): Promise<PipeRecord | null> =>
-  database.read((db) => readPipe(db, pipeId));
+  database.read((db) => readWithPhotos(db, pipeId));
 
 export type PipeDetails = PipeRecord & { sessionCount: number; topCards: Ranked[] };
 
 export const pipeDetails = ({ database }: Collection, pipeId: string): Promise<PipeDetails | null> =>
   database.read(async (db) => {
-    const pipe = await readPipe(db, pipeId);
+    const pipe = await readWithPhotos(db, pipeId);
     if (!pipe) return null;
     return {
       ...pipe,

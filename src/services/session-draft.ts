@@ -77,7 +77,7 @@ const newSession = async (collection: Collection, request: SessionRequest): Prom
     return { ...ONE_BOWL_NOW, pipeId, cardId, portion: { weight: amount } };
   }
   const timer = request.fromTimer ? collection.timer.get() : null;
-  const pipeId = await likelyPipe(collection, request.pipeId ?? timer?.pipeId ?? null);
+  const pipeId = request.pipeId ?? (await likelyPipe(collection, timer?.pipeId ?? null));
   const cardId = request.cardId ?? (await database.read((db) => likelyCard(db, pipeId)));
   return { ...ONE_BOWL_NOW, ...(timer && timedSession(timer, device.clock.now())), pipeId, cardId };
 };

@@ -1,15 +1,17 @@
 import { eq } from "drizzle-orm";
 import type { Db } from "../database";
-import type { Session } from "../database/records";
-import { pipes, sessions } from "../database/tables";
+import type { Card, Session } from "../database/records";
+import { sessions } from "../database/tables";
 import { portionWeight, predatesCard, startOf } from "../rules/session";
 import { deducts, effectOf, type DrawEffect, type Ledger } from "../rules/stock";
 import { zoneWhereLogged } from "../rules/time";
 import type { SessionDraw } from "../validation/session-form";
+import { readCard } from "./card-views";
 import type { Collection } from "./collection";
 import { readBaseEntry, readLedger, weighingOf } from "./ledger";
+import { readPipe, type RestedPipe } from "./pipe-views";
 import { required } from "./refusal";
-import { readCardStock, type CardStock } from "./stock-write";
+import type { CardStock } from "./stock-write";
 
 /** What the user has answered so far: whether an early session comes from stock, and whether to overdraw. */
 export type SessionAnswers = { fromStock?: boolean; overdraw?: true };
@@ -26,6 +28,17 @@ export type SessionPlan = {
 export const readSession = (db: Db, id: string): Promise<Session | undefined> =>
   db.select().from(sessions).where(eq(sessions.id, id)).get();
 
+/** A session's pipe and card. */
+export type Partners = { pipe: RestedPipe | null; card: Card | null };
+
+export const readPartners = async (
+  db: Db,
+  { pipeId, cardId }: Pick<Session, "pipeId" | "cardId">,
+): Promise<Partners> => ({
+  pipe: pipeId === null ? null : required(await readPipe(db, pipeId)),
+  card: cardId === null ? null : required(await readCard(db, cardId)),
+});
+
 /** A new session comes last in the order, so the card's stock can stand for everything before it. */
 const ledgerWithout = async (db: Db, card: CardStock, session: Session | null): Promise<Ledger> =>
   session
@@ -40,14 +53,10 @@ export const planSession = async (
   db: Db,
   { device: { clock }, settings }: Collection,
   before: Session | null,
-  input: SessionDraw,
+  input: SessionDraw & Partners,
   answers: SessionAnswers,
 ): Promise<SessionPlan> => {
-  const { pipeId, cardId } = input;
-  const pipe =
-    pipeId === null
-      ? null
-      : required(await db.select({ bowlSize: pipes.bowlSize }).from(pipes).where(eq(pipes.id, pipeId)).get());
+  const { pipeId, cardId, pipe, card } = input;
   const amount = portionWeight(input.portion, pipe?.bowlSize ?? null, settings.get().bowlSize);
   const startedAt = startOf(input.startedAt, input.duration, clock.now());
   const start = { startedAt, utcOffset: zoneWhereLogged(before, clock.zone)(startedAt) };
@@ -59,9 +68,8 @@ export const planSession = async (
     endedAt: startedAt + input.duration,
     countedIn: before?.countedIn ?? null,
   };
-  if (cardId === null) return { fields, stock: null, question: null };
+  if (card === null) return { fields, stock: null, question: null };
 
-  const card = required(await readCardStock(db, cardId));
   const ledger = await ledgerWithout(db, card, before);
   const draw = { seq: before?.seq ?? Infinity, startedAt, amount };
   const onThisCard = before?.cardId === cardId ? before : null;

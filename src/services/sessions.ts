@@ -9,7 +9,13 @@ import type { Collection } from "./collection";
 import { takeSeq } from "./ledger";
 import { Refusal, required } from "./refusal";
 import { asInput } from "./session-draft";
-import { planSession, readSession, type SessionAnswers, type SessionPlan } from "./session-plan";
+import {
+  planSession,
+  readPartners,
+  readSession,
+  type SessionAnswers,
+  type SessionPlan,
+} from "./session-plan";
 import { readCardStock, writeStock, type Settle } from "./stock-write";
 
 /** What undoes a save or a delete: the session as it was, or null where there was none. */
@@ -30,7 +36,13 @@ const saveSession = (
 ): Promise<SessionOutcome> =>
   writeStock(collection, async (db, settle) => {
     const [was, input] = await prepare(db);
-    const plan = await planSession(db, collection, was, input, answers);
+    const plan = await planSession(
+      db,
+      collection,
+      was,
+      { ...input, ...(await readPartners(db, input)) },
+      answers,
+    );
     const { startedAt, cardId } = plan.fields;
     if (startedAt !== was?.startedAt && startedAt > collection.device.clock.now())
       throw new Refusal("futureStart");

@@ -18,6 +18,9 @@ const CONTENT = { paddingHorizontal: GUTTER, paddingBottom: 72 };
 // A row added at the top should come into view, not push the old first row's place along.
 const STAY_AT_TOP = { disabled: true };
 
+/** About a screenful, so that a list opens in one pass of layout. */
+const FIRST_ROWS = { initialDrawBatchSize: 8 };
+
 export const idOf = (row: { id: string }): string => row.id;
 
 /** A list of any length, which mounts only the rows near the screen. */
@@ -49,6 +52,8 @@ export const List = <Row,>({
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
+      drawDistance={250}
+      overrideProps={FIRST_ROWS}
       contentContainerStyle={CONTENT}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"

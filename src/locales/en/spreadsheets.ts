@@ -66,7 +66,6 @@ export const spreadsheets = {
     counted: "Imported sessions take nothing from your stock.",
   },
   overLimit: "The free version holds {{limit}}. You have {{held}}, and this file adds {{adding}}.",
-  questionsTitle: "Questions",
   answerFirst: "Answer to see what will be added.",
   questions: {
     unit: "“{{header}}” gives no unit, as in “{{cell}}” on line {{line}}. Which unit is it in?",

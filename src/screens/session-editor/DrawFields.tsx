@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactNode } from "react";
+import { memo, useEffect, useMemo, type ReactNode } from "react";
 import { useController, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AmountField } from "../../components/fields/AmountField";
@@ -21,7 +21,7 @@ type Props = {
 };
 
 /** Pipe, tobacco, amount and start, with what they would do to the stock. */
-export const DrawFields = ({ control, draft, request }: Props): ReactNode => {
+export const DrawFields = memo(({ control, draft, request }: Props): ReactNode => {
   const { id = null, added } = request;
   const { t } = useTranslation();
   const mark = useDecimalMark();
@@ -83,4 +83,4 @@ export const DrawFields = ({ control, draft, request }: Props): ReactNode => {
       <StartField control={control} logged={draft.logged} duration={duration} />
     </>
   );
-};
+});

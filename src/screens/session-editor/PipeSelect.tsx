@@ -6,10 +6,10 @@ import { PipePicker } from "../../components/pickers/PipePicker";
 import { useClockValue } from "../../hooks/clock";
 import { useStartAdding } from "../../hooks/subscription";
 import { pipeStatus } from "../../rules/rotation";
-import type { PipeRecord } from "../../services/pipe-views";
+import type { RestedPipe } from "../../services/pipe-views";
 
 type Props = {
-  pipe: PipeRecord | null | undefined;
+  pipe: RestedPipe | null;
   editing: boolean;
   error: string | undefined;
   onPick: (id: string) => void;
