@@ -3,6 +3,8 @@ import type { Instant } from "./time";
 import type { Micrograms } from "./weight";
 
 const SAMPLES = 24;
+/** More additions than this would draw as a solid band, so they then count only at the even steps. */
+const MOST_ADDITIONS = 60;
 
 type Entry = { kind: "opening" | "add" | "set"; at: Instant; amount: Micrograms };
 export type StockPoint = { at: Instant; stock: Micrograms };
@@ -13,7 +15,9 @@ export const curveMoments = (
   firstSession: Instant | null,
   now: Instant,
 ): Instant[] => {
-  const entered = entries.map((entry) => entry.at);
+  const entered = entries
+    .filter((entry) => entry.kind !== "add" || entries.length <= MOST_ADDITIONS)
+    .map((entry) => entry.at);
   const from = Math.min(now, firstSession ?? now, ...entered);
   const steps = Array.from(
     { length: SAMPLES + 1 },
@@ -36,14 +40,18 @@ export const stockCurve = (
   const changes = entries.filter((entry) => entry.kind !== "opening").sort((a, b) => a.at - b.at);
   let next = 0;
   let stock = entries.find((entry) => entry.kind === "opening")?.amount ?? 0;
+  const enterUntil = (until: Instant): void => {
+    for (let entry = changes[next]; entry && entry.at <= until; entry = changes[++next]) {
+      stock = entry.kind === "set" ? entry.amount : applyChange(stock, entry.amount);
+    }
+  };
   moments.forEach((at, index) => {
     if (index === 0) points.push({ at, stock });
+    enterUntil(at - 1);
     stock = applyChange(stock, -(used[index] ?? 0));
     points.push({ at, stock });
-    for (let entry = changes[next]; entry?.at === at; entry = changes[++next]) {
-      stock = entry.kind === "set" ? entry.amount : applyChange(stock, entry.amount);
-      points.push({ at, stock });
-    }
+    enterUntil(at);
+    points.push({ at, stock });
     if (index === moments.length - 1 && stock !== current) points.push({ at, stock: current });
   });
   return points;
