@@ -1,9 +1,8 @@
 const LETTERS: Record<string, string> = { ß: "ss", ø: "o", æ: "ae", œ: "oe", đ: "d", ð: "d", ł: "l", ı: "i" };
 
-/** Text without letter case, accents or punctuation. */
+/** Text without letter case, accents or punctuation. Plain ASCII skips normalising, which is a native call on a phone. */
 export const fold = (text: string): string =>
-  text
-    .normalize("NFKD")
+  (/[^ -~]/.test(text) ? text.normalize("NFKD") : text)
     .toLowerCase()
     .replace(/[\u0300-\u036f]|[!-/:-@[-`{-~\u00a1-\u00bf\u2010-\u2027]/g, "")
     .replace(/[ßøæœđðłı]/g, (letter) => LETTERS[letter] ?? letter);

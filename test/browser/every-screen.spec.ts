@@ -23,6 +23,7 @@ for (const { width, height, text } of DISPLAYS) {
       await page.screenshot({
         path: `test-results/screens/${width}-${text}/${String(index).padStart(2, "0")} ${name}.png`,
       });
+      await expect(app.find("button", "Retry"), name).toBeHidden();
       faults.push(...(await faultsOf(page, width === 390)).map((fault) => `${name}: ${fault}`));
     }
     expect(faults).toEqual([]);

@@ -37,3 +37,8 @@ test("periods compare and page, bars switch to weight and open their sessions", 
   await app.tap("Earlier period");
   await expect(app.text("No sessions in this period")).toBeVisible();
 });
+
+test("the chart fits its screen, also where that is narrower than the window", async ({ app, page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect(app.find("button", /^Bar chart/).getByText("Sun")).toBeInViewport({ ratio: 1 });
+});

@@ -43,7 +43,10 @@ export const Input = ({
         keyboardAppearance="dark"
         placeholderTextColor={COLORS.muted}
         {...SELECTION}
-        onFocus={() => setFocused(true)}
+        onFocus={(event) => {
+          setFocused(true);
+          rest.onFocus?.(event);
+        }}
         onBlur={() => setFocused(false)}
         className={`min-w-0 flex-1 ${centred ? "px-1 text-center" : "px-3"} py-2 font-regular text-input text-text web:outline-none ${multiline ? "min-h-[112px]" : "min-h-12"}`}
       />

@@ -23,6 +23,8 @@ export const SearchBox = ({ onChange, ...input }: Props): ReactNode => {
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={200}
+        // An empty query lets the list get ready to be searched while the keyboard rises.
+        onFocus={() => onChange(input.value)}
         onChangeText={onChange}
         trailing={
           input.value !== "" && (

@@ -37,7 +37,8 @@ export const List = <Row,>({
   const list = useRef<FlashListRef<Row>>(null);
   const shown = useRef(subject);
   useEffect(() => {
-    if (shown.current !== subject) list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (shown.current !== subject && (shown.current || subject))
+      list.current?.scrollToOffset({ offset: 0, animated: false });
     shown.current = subject;
   }, [subject]);
 

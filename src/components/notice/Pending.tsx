@@ -9,6 +9,10 @@ import { FullNotice } from "./Notice";
 /** Most reads end sooner than this, and a spinner would only flash. */
 const SPINNER_DELAY = 400;
 
+/** The database's own words, without the query that Drizzle wraps them in. */
+const rootCause = (error: Error): string =>
+  error.cause instanceof Error ? rootCause(error.cause) : error.message;
+
 type Props = { reading: Reading<unknown> };
 
 /** What stands in for data that is not there: a spinner, the error with Retry, or word that it was deleted. */
@@ -22,7 +26,12 @@ export const Pending = ({ reading }: Props): ReactNode => {
 
   if (reading.error)
     return (
-      <Failure title={t("errors.readTitle")} message={t("errors.untouched")} onRetry={reading.refetch} />
+      <Failure
+        title={t("errors.readTitle")}
+        message={t("errors.untouched")}
+        detail={rootCause(reading.error)}
+        onRetry={reading.refetch}
+      />
     );
   if (reading.data === null)
     return <FullNotice title={t("errors.deletedTitle")} message={t("errors.deletedMessage")} />;

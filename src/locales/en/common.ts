@@ -39,7 +39,7 @@ export const errors = {
   futureStart: "The start cannot be in the future.",
   tooManyPhotos: "Up to 4 photos",
   tooMuchStock: "A card holds at most 1000 kg.",
-  fields: "Not saved. Check the marked fields.",
+  fields: "Check the marked fields.",
   deletedTitle: "This has been deleted",
   deletedMessage: "Its sessions are still in your history.",
   readTitle: "This could not be loaded",

@@ -8,6 +8,7 @@ import { Screen } from "../../components/screen/Screen";
 import { Tap } from "../../components/tap/Tap";
 import { Type } from "../../components/type/Type";
 import { useFeedback } from "../../hooks/feedback";
+import { usePipe } from "../../hooks/pipes";
 import {
   useClearTimer,
   useCountPuff,
@@ -40,8 +41,10 @@ export const PuffTimer = ({ route, navigation }: ScreenProps<"PuffTimer">): Reac
   const countPuff = useCountPuff();
   const clear = useClearTimer();
   const state = timerState(timer);
+  const pipeId = state === "idle" ? (route.params.pipeId ?? null) : timer.pipeId;
+  const pipe = usePipe(pipeId).data;
 
-  const run = (): void => attempt(() => start(route.params.pipeId ?? null));
+  const run = (): void => attempt(() => start(pipeId));
   const finish = (): void => {
     stop();
     navigation.replace("SessionEditor", { fromTimer: true });
@@ -67,6 +70,7 @@ export const PuffTimer = ({ route, navigation }: ScreenProps<"PuffTimer">): Reac
   return (
     <Screen title={t("timer.title")} actions={actions}>
       <Body>
+        {pipe && <Type>{pipe.name}</Type>}
         <View className="flex-row flex-wrap gap-x-10 gap-y-2">
           <Elapsed timer={timer} />
           <Figure value={String(timer.puffs)} caption={t("timer.puffs", { count: timer.puffs })} />

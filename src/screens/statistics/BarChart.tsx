@@ -7,22 +7,20 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 import Svg, { G, Path, Text } from "react-native-svg";
 import { Tap } from "../../components/tap/Tap";
-import { COLORS, CONTENT_WIDTH, FONTS, GUTTER } from "../../theme";
+import { COLORS, FONTS } from "../../theme";
 import { barAt, layOutBars, PLOT_HEIGHT, type Bar } from "./bar-layout";
 
 const AXIS_HEIGHT = 24;
 const GROWING = { position: "absolute", transformOrigin: "bottom" } as const;
 
-type Props = { bars: readonly Bar[]; onOpen: (index: number) => void };
+type Props = { bars: readonly Bar[]; width: number; onOpen: (index: number) => void };
 
 /** Bars can be thinner than a finger, so the whole chart is one target that opens the nearest. */
-export const BarChart = ({ bars, onOpen }: Props): ReactNode => {
+export const BarChart = ({ bars, width, onOpen }: Props): ReactNode => {
   const { t } = useTranslation();
   const surface = useRef<View>(null);
-  const width = Math.min(useSafeAreaFrame().width, CONTENT_WIDTH) - 2 * GUTTER;
   const layout = layOutBars(bars, width);
 
   const grown = useSharedValue(useReducedMotion() ? 1 : 0.4);
@@ -30,8 +28,8 @@ export const BarChart = ({ bars, onOpen }: Props): ReactNode => {
   const growth = useAnimatedStyle(() => ({ transform: [{ scaleY: grown.get() }] }));
 
   const press = ({ nativeEvent: { pageX } }: GestureResponderEvent): void =>
-    surface.current?.measureInWindow((left, _top, shownWidth) => {
-      const index = barAt(bars, pageX - left, shownWidth);
+    surface.current?.measureInWindow((left) => {
+      const index = barAt(bars, pageX - left, width);
       if (index !== null) onOpen(index);
     });
 

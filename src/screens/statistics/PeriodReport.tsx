@@ -14,9 +14,9 @@ import { BarChart } from "./BarChart";
 
 const MEASURES = ["sessions", "used"] as const;
 
-type Props = { stats: PeriodStatistics };
+type Props = { stats: PeriodStatistics; width: number };
 
-export const PeriodReport = memo(({ stats }: Props): ReactNode => {
+export const PeriodReport = memo(({ stats, width }: Props): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const amounts = useAmounts();
@@ -57,7 +57,7 @@ export const PeriodReport = memo(({ stats }: Props): ReactNode => {
         <Figure value={amounts.weight(stats.used)} caption={t("statistics.used")} />
       </View>
       <Caption>{comparison}</Caption>
-      <BarChart key={`${period} ${stats.from} ${measure}`} bars={bars} onOpen={openBar} />
+      <BarChart key={`${period} ${stats.from} ${measure}`} bars={bars} width={width} onOpen={openBar} />
       <Choices
         label={t("statistics.barsShow")}
         options={MEASURES.map((value) => ({ value, label: t(`statistics.measures.${value}`) }))}

@@ -17,6 +17,7 @@ export const Statistics = (): ReactNode => {
   const { t } = useTranslation();
   const dates = useDates();
   const [{ period, back }, show] = useState<{ period: Period; back: number }>({ period: "week", back: 0 });
+  const [width, setWidth] = useState(0);
   const stats = useStatistics(period, back);
   const title = stats.data && dates.periodTitle(stats.data.period, stats.data);
   useAnnouncement(title);
@@ -24,7 +25,10 @@ export const Statistics = (): ReactNode => {
   return (
     <Screen kind="tab" title={t("statistics.title")}>
       <Body>
-        <View className="-mb-3">
+        <View
+          className="-mb-3"
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+        >
           <Choices
             label={t("statistics.period")}
             options={PERIODS.map((value) => ({ value, label: t(`statistics.periods.${value}`) }))}
@@ -48,7 +52,11 @@ export const Statistics = (): ReactNode => {
             />
           </View>
         </View>
-        {stats.data ? <PeriodReport stats={stats.data} /> : <Pending reading={stats} />}
+        {stats.data && width > 0 ? (
+          <PeriodReport stats={stats.data} width={width} />
+        ) : (
+          <Pending reading={stats} />
+        )}
       </Body>
     </Screen>
   );
