@@ -27,6 +27,13 @@ html > body {
   min-height: 0;
 }
 
+/* A covered screen keeps its layout, as on a phone. Without it, its list would collapse and lose its place. */
+#phone div[style*="display: none"] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none;
+}
+
 #panel,
 #banners {
   z-index: 10000;

@@ -1,4 +1,4 @@
-import { expect, HOUR, test } from "./support/app";
+import { expect, HOUR, numbered, test } from "./support/app";
 import { cameraPhoto, storedFiles } from "./support/photos";
 
 const RESTING = {
@@ -43,6 +43,20 @@ test("the detail counts down, dries, and keeps the sessions of a deleted pipe", 
   await expect(app.text("1/10")).toBeVisible();
   await app.tab("Sessions");
   await expect(app.rows("session")).toContainText("Deleted pipe");
+});
+
+test("a long rack is still at the same place after a look at one pipe", async ({ app, page }) => {
+  await app.dev("enter", { subscribed: true, pipes: numbered("Pipe", 60) });
+  await app.rows("pipe").first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(app.text("Pipe 60")).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await app.tap(/^Pipe 60/);
+  await app.tap("Back");
+  await app.tab("Tobacco");
+  await app.tab("Pipes");
+  await expect(app.text("Pipe 60")).toBeInViewport();
 });
 
 test("a material fills in its usual rest, but only offers it over a typed one", async ({ app }) => {

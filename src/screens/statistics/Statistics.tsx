@@ -52,11 +52,7 @@ export const Statistics = (): ReactNode => {
             />
           </View>
         </View>
-        {stats.data && width > 0 ? (
-          <PeriodReport stats={stats.data} width={width} />
-        ) : (
-          <Pending reading={stats} />
-        )}
+        {stats.data ? <PeriodReport stats={stats.data} width={width} /> : <Pending reading={stats} />}
       </Body>
     </Screen>
   );
