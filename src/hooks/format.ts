@@ -2,7 +2,6 @@ import { useMemo } from "react";
 import { amountFormat, type AmountFormat } from "../locales/amounts";
 import { dateFormat, type DateFormat } from "../locales/dates";
 import type { DecimalMark } from "../rules/numbers";
-import { toWallTime, type Instant, type WallTime } from "../rules/time";
 import { useToday } from "./clock";
 import { useDevice } from "./collection";
 import { useSettings } from "./settings";
@@ -15,12 +14,8 @@ export const useAmounts = (): AmountFormat => {
   return useMemo(() => amountFormat(mark, unit), [mark, unit]);
 };
 
-/** `here` gives an instant's wall time in the phone's zone. */
-export const useDates = (): DateFormat & { here: (at: Instant) => WallTime } => {
+export const useDates = (): DateFormat => {
   const { locale, clock } = useDevice();
   const today = useToday();
-  return useMemo(
-    () => ({ ...dateFormat(locale, today), here: (at) => toWallTime(at, clock.zone) }),
-    [locale, today, clock],
-  );
+  return useMemo(() => dateFormat(locale, clock.zone, today), [locale, clock, today]);
 };

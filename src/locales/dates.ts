@@ -1,6 +1,6 @@
 import type { Locale } from "../device";
 import { BAR_SIZE, type Period, type Span } from "../rules/periods";
-import { daysBetween, type WallTime } from "../rules/time";
+import { daysBetween, toWallTime, type Instant, type WallTime, type Zone } from "../rules/time";
 import { t } from ".";
 
 const STYLES = {
@@ -52,13 +52,16 @@ export type DateFormat = {
   dayAndTime: (wall: WallTime) => string;
   /** The day and time as they stand inside a sentence: "tomorrow, 18:15". */
   midSentence: (wall: WallTime) => string;
-  lastUse: (wall: WallTime | null) => string;
+  /** An instant's wall time in the phone's zone. */
+  here: (at: Instant) => WallTime;
+  /** How long a pipe has rested, or that it is out of rotation. */
+  standing: (pipe: { inRotation: boolean; lastSessionEnd: Instant | null }) => string;
   periodTitle: (period: Period, span: Span) => string;
   barTitle: (period: Period, bar: Span) => string;
   axisLabel: (period: Period, bar: Span) => string;
 };
 
-export const dateFormat = (locale: Locale, today: WallTime): DateFormat => {
+export const dateFormat = (locale: Locale, zone: Zone, today: WallTime): DateFormat => {
   const as = (style: Style, wall: WallTime): string => write(locale, style, wall);
   const nearDay = (wall: WallTime): (typeof NEAR_DAYS)[number] | undefined =>
     NEAR_DAYS[daysBetween(today, wall) + 1];
@@ -85,9 +88,11 @@ export const dateFormat = (locale: Locale, today: WallTime): DateFormat => {
     day,
     dayAndTime,
     midSentence: (wall) => `${nearDay(wall) ? day(wall).toLowerCase() : day(wall)}, ${as("time", wall)}`,
-    lastUse: (wall) => {
-      if (wall === null) return t("pipes.neverUsed");
-      const days = daysBetween(wall, today);
+    here: (at) => toWallTime(at, zone),
+    standing: ({ inRotation, lastSessionEnd }) => {
+      if (!inRotation) return t("pipes.outOfRotation");
+      if (lastSessionEnd === null) return t("pipes.neverUsed");
+      const days = daysBetween(toWallTime(lastSessionEnd, zone), today);
       return days > 1
         ? t("pipes.rested", { days })
         : t(days === 1 ? "pipes.usedYesterday" : "pipes.usedToday");

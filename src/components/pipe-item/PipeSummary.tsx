@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDates } from "../../hooks/format";
 import { dotted } from "../../locales/amounts";
@@ -12,9 +11,7 @@ import { Type } from "../type/Type";
 type Props = { pipe: PipeRow };
 
 export const PipeSummary = ({ pipe }: Props): ReactNode => {
-  const { t } = useTranslation();
   const dates = useDates();
-  const lastUse = dates.lastUse(pipe.lastSessionEnd === null ? null : dates.here(pipe.lastSessionEnd));
   return (
     <View className="flex-row items-center gap-3">
       <PipeThumbnail photo={pipe.photo} shape={pipe.shape} />
@@ -22,9 +19,7 @@ export const PipeSummary = ({ pipe }: Props): ReactNode => {
         <Type strong numberOfLines={3}>
           {pipe.name}
         </Type>
-        <Caption numberOfLines={3}>
-          {dotted(pipe.maker, pipe.inRotation ? lastUse : t("pipes.outOfRotation"))}
-        </Caption>
+        <Caption numberOfLines={3}>{dotted(pipe.maker, dates.standing(pipe))}</Caption>
         <StatusChip pipe={pipe} />
       </View>
     </View>

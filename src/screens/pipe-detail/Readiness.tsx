@@ -23,10 +23,7 @@ export const Readiness = ({ pipe }: Props): ReactNode => {
   const minutes = useClockValue((now) => minutesUntilReady(pipe, now));
   const retired = !pipe.inRotation && t("pipes.outOfRotation");
 
-  if (status === "ready") {
-    const lastUse = dates.lastUse(pipe.lastSessionEnd === null ? null : dates.here(pipe.lastSessionEnd));
-    return <Figure value={t("pipes.status.ready")} caption={dotted(retired, lastUse)} />;
-  }
+  if (status === "ready") return <Figure value={t("pipes.status.ready")} caption={dates.standing(pipe)} />;
   const ends = t("pipes.readyAt", { when: dates.midSentence(dates.here(readyAt(pipe))) });
   return (
     <View className="gap-2">
