@@ -9,6 +9,7 @@ import { pagedHook, readingHook, snapshotHook } from "./queries";
 export const useCards = readingHook(listCards, { followsClock: true });
 export const useCardChoices = snapshotHook(cardChoices);
 export const useCard = readingHook(findCard, { transient: true });
+export const useCardAsOpened = snapshotHook(findCard);
 export const useCardToEdit = snapshotHook(cardToEdit);
 export const useCardDetails = readingHook(cardDetails, { followsClock: true, transient: true });
 export const useLedger = pagedHook(ledgerPage);

@@ -5,7 +5,7 @@ import { PendingScreen } from "../../components/notice/Pending";
 import { EditorScreen } from "../../components/screen/EditorScreen";
 import { Type } from "../../components/type/Type";
 import type { Card } from "../../database/records";
-import { useCardToEdit, useChangeStock, useRemoveEntry } from "../../hooks/cards";
+import { useCardAsOpened, useChangeStock, useRemoveEntry } from "../../hooks/cards";
 import { useEditor } from "../../hooks/editor";
 import { useFeedback } from "../../hooks/feedback";
 import { useAmounts, useDecimalMark } from "../../hooks/format";
@@ -59,7 +59,7 @@ const StockForm = ({ card, action }: FormProps): ReactNode => {
 export const StockEditor = ({ route }: ScreenProps<"StockEditor">): ReactNode => {
   const { t } = useTranslation();
   const { cardId, action } = route.params;
-  const card = useCardToEdit(cardId);
+  const card = useCardAsOpened(cardId);
   return card.data ? (
     <StockForm card={card.data} action={action} />
   ) : (
