@@ -65,3 +65,13 @@ test("the detail gives the forecast's reasons, the stock over time and the best 
     { name: "Apple", rating: 3.5 },
   ]);
 });
+
+test("the chart shows a session at its own time, not at the next entry", async () => {
+  const { collection, world, cardId, log } = await starterCollection();
+  world.now += DAY;
+  await log();
+  world.now += 31 * DAY;
+  await changeStock(collection, cardId, "set", { weight: grams(30) });
+  const { curve } = await cardDetails(collection, cardId);
+  expect(curve.find((point) => point.stock === grams(47)).at).toBe(START + (32 * DAY) / 24);
+});
