@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { check, index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { FILTERS } from "../rules/pipe-kinds";
+import { STOCK_MODES } from "../rules/stock";
 
 // Times are milliseconds since 1970 in UTC. Columns that end in _ug hold whole micrograms.
 // Notes come last in each table, so that reading the other columns never walks through long text.
@@ -63,7 +64,7 @@ export const cards = sqliteTable(
     cut: text("cut").notNull(),
     strength: integer("strength").notNull(),
     moisture: integer("moisture").notNull(),
-    stockMode: text("stock_mode", { enum: ["weight", "package"] }).notNull(),
+    stockMode: text("stock_mode", { enum: STOCK_MODES }).notNull(),
     packageSize: integer("package_size_ug"),
     /** The ledger's result, rewritten by every transaction that changes the ledger. */
     stock: integer("stock_ug").notNull(),

@@ -20,6 +20,8 @@ export const applyChange = (stock: Micrograms, change: Micrograms): Micrograms =
 export const replay = (runs: readonly Run[]): Micrograms =>
   runs.reduce((stock, run) => applyChange(stock, run.amount - run.used), 0);
 
+export const STOCK_MODES = ["weight", "package"] as const;
+
 export type Quantity = { weight: Micrograms } | { packages: number };
 
 /** A typed quantity as the ledger records it. */

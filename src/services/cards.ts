@@ -7,10 +7,11 @@ import type { Micrograms } from "../rules/weight";
 import type { CardInput } from "../validation/card-form";
 import { requireRoom } from "./allowance";
 import { track } from "./analytics";
+import { readCard } from "./card-views";
 import type { Collection } from "./collection";
 import { required } from "./refusal";
 import { recordEntry, requireWithinLimit } from "./stock-entries";
-import { readCardStock, writeStock } from "./stock-write";
+import { writeStock } from "./stock-write";
 
 export const addCard = async (
   collection: Collection,
@@ -53,7 +54,7 @@ export const editCard = (
   { quantity, ...fields }: Partial<CardInput>,
 ): Promise<void> =>
   writeStock(collection, async (db, settle) => {
-    const before = required(await readCardStock(db, id));
+    const before = required(await readCard(db, id));
     const { packageSize = before.packageSize } = fields;
     const nameKey = fields.name && nameOrderKey(fields.name);
     await db

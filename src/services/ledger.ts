@@ -4,7 +4,7 @@ import type { Db } from "../database";
 import type { StockEntry } from "../database/records";
 import { statement, type Params } from "../database/statement";
 import { recordingOrder, sessions, stockEntries } from "../database/tables";
-import type { Ledger } from "../rules/stock";
+import { replay, type Ledger } from "../rules/stock";
 import type { Micrograms } from "../rules/weight";
 import { required } from "./refusal";
 
@@ -113,3 +113,6 @@ export const readLedger = async (db: Db, cardId: string, without?: number): Prom
   const base = await readBaseEntry(db, cardId);
   return ledgerOf(db, base, await readEntries(db, cardId, base.seq), { without });
 };
+
+export const replayedStock = async (db: Db, cardId: string): Promise<Micrograms> =>
+  replay((await readLedger(db, cardId)).runs);

@@ -1,5 +1,6 @@
-import { eq, inArray, sql, type SQL } from "drizzle-orm";
+import { eq, type SQL } from "drizzle-orm";
 import type { Db } from "../database";
+import { isAmong } from "../database/is-among";
 import { loosePhotos, pipePhotos } from "../database/tables";
 import type { PhotoOrigin, PickedPhoto } from "../device";
 import { MAX } from "../rules/limits";
@@ -19,8 +20,7 @@ export const photoPath = (size: PhotoSize, fileName: string): string => `${size}
 export const photoUri = ({ device }: Collection, size: PhotoSize, fileName: string): Promise<string | null> =>
   device.files.uriOf(photoPath(size, fileName));
 
-const isAmong = (names: readonly string[]): SQL =>
-  inArray(loosePhotos.fileName, sql`(select value from json_each(${JSON.stringify(names)}))`);
+const isNamed = (names: readonly string[]): SQL => isAmong(loosePhotos.fileName, names);
 
 /** Deletes the loose photos among `names`, or all of them. What fails stays listed for the next launch. */
 export const discardLoosePhotos = async (
@@ -33,12 +33,12 @@ export const discardLoosePhotos = async (
       db
         .select()
         .from(loosePhotos)
-        .where(names && isAmong(names)),
+        .where(names && isNamed(names)),
     );
     const loose = rows.map((row) => row.fileName);
     for (const name of loose)
       for (const size of PHOTO_SIZES) await device.files.remove(photoPath(size, name));
-    if (loose.length > 0) await database.write((db) => db.delete(loosePhotos).where(isAmong(loose)));
+    if (loose.length > 0) await database.write((db) => db.delete(loosePhotos).where(isNamed(loose)));
   } catch {
     // Tidying up must not fail the save or the launch that it follows.
   }
@@ -102,7 +102,7 @@ export const attachPhotos = async (
       position,
     }));
     await db.insert(pipePhotos).values(rows);
-    await db.delete(loosePhotos).where(isAmong(names));
+    await db.delete(loosePhotos).where(isNamed(names));
   }
   return dropped;
 };

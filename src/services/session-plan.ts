@@ -11,7 +11,6 @@ import type { Collection } from "./collection";
 import { readBaseEntry, readLedger, weighingOf } from "./ledger";
 import { readPipe, type RestedPipe } from "./pipe-views";
 import { required } from "./refusal";
-import type { CardStock } from "./stock-write";
 
 /** What the user has answered so far: whether an early session comes from stock, and whether to overdraw. */
 export type SessionAnswers = { fromStock?: boolean; overdraw?: true };
@@ -20,7 +19,7 @@ export type SessionQuestion = keyof SessionAnswers;
 export type SessionPlan = {
   fields: Pick<Session, "pipeId" | "cardId" | "startedAt" | "endedAt" | "utcOffset" | "amount" | "countedIn">;
   /** Null where the session has no card. */
-  stock: (DrawEffect & { card: CardStock }) | null;
+  stock: (DrawEffect & { card: Card }) | null;
   /** What must be asked before it is saved. */
   question: SessionQuestion | null;
 };
@@ -40,7 +39,7 @@ export const readPartners = async (
 });
 
 /** A new session comes last in the order, so the card's stock can stand for everything before it. */
-const ledgerWithout = async (db: Db, card: CardStock, session: Session | null): Promise<Ledger> =>
+const ledgerWithout = async (db: Db, card: Card, session: Session | null): Promise<Ledger> =>
   session
     ? readLedger(db, card.id, session.seq)
     : {

@@ -5,6 +5,7 @@ import { pipes, sessions } from "../database/tables";
 import { fold } from "../rules/search";
 import type { SessionInput } from "../validation/session-form";
 import { track } from "./analytics";
+import { readCard } from "./card-views";
 import type { Collection } from "./collection";
 import { takeSeq } from "./ledger";
 import { Refusal, required } from "./refusal";
@@ -16,7 +17,7 @@ import {
   type SessionAnswers,
   type SessionPlan,
 } from "./session-plan";
-import { readCardStock, writeStock, type Settle } from "./stock-write";
+import { writeStock, type Settle } from "./stock-write";
 
 /** What undoes a save or a delete: the session as it was, or null where there was none. */
 export type SessionUndo = { id: string; was: Session | null };
@@ -25,7 +26,7 @@ export type SessionUndo = { id: string; was: Session | null };
 export type SessionOutcome = SessionPlan & { undo: SessionUndo | null };
 
 const resettle = async (db: Db, settle: Settle, cardId: string | null): Promise<void> => {
-  const card = await readCardStock(db, cardId);
+  const card = await readCard(db, cardId);
   if (card) await settle(card);
 };
 
@@ -95,7 +96,7 @@ export const undoSession = (collection: Collection, { id, was }: SessionUndo): P
     const current = await db.delete(sessions).where(eq(sessions.id, id)).returning().get();
     if (was) {
       // Its pipe or card may have been deleted in the meantime.
-      const card = await readCardStock(db, was.cardId);
+      const card = await readCard(db, was.cardId);
       const hasPipe = was.pipeId !== null && (await db.$count(pipes, eq(pipes.id, was.pipeId))) > 0;
       await db
         .insert(sessions)

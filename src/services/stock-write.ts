@@ -1,36 +1,19 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Db } from "../database";
 import type { Card } from "../database/records";
-import { statement } from "../database/statement";
 import { cards } from "../database/tables";
-import { isLow, replay } from "../rules/stock";
+import { isLow } from "../rules/stock";
 import type { Micrograms } from "../rules/weight";
 import { sendLowStockAlert } from "./alerts";
 import type { Collection } from "./collection";
-import { readLedger } from "./ledger";
-
-export type CardStock = Pick<
-  Card,
-  "id" | "stock" | "lowThreshold" | "stockMode" | "packageSize" | "createdAt"
->;
-
-const stockById = statement((db) => {
-  const { id, stock, lowThreshold, stockMode, packageSize, createdAt } = cards;
-  return db
-    .select({ id, stock, lowThreshold, stockMode, packageSize, createdAt })
-    .from(cards)
-    .where(eq(id, sql.placeholder("cardId")));
-});
-
-export const readCardStock = async (db: Db, cardId: string | null): Promise<CardStock | undefined> =>
-  cardId === null ? undefined : stockById(db).get({ cardId });
+import { replayedStock } from "./ledger";
 
 /**
  * Stores a card's stock once its ledger has changed, and gives it. `before` is the card as the transaction
  * found it. `known` holds what the caller has already worked out; without a stock, the ledger is replayed.
  */
 export type Settle = (
-  before: CardStock,
+  before: Card,
   known?: Partial<Pick<Card, "stock" | "lowThreshold">>,
 ) => Promise<Micrograms>;
 
@@ -42,7 +25,7 @@ export const writeStock = async <Result>(
   const crossed: string[] = [];
   const result = await collection.database.write((db) =>
     work(db, async (before, known) => {
-      const stock = known?.stock ?? replay((await readLedger(db, before.id)).runs);
+      const stock = known?.stock ?? (await replayedStock(db, before.id));
       if (stock !== before.stock) await db.update(cards).set({ stock }).where(eq(cards.id, before.id));
       const lowThreshold = known?.lowThreshold ?? before.lowThreshold;
       if (!isLow(before) && isLow({ stock, lowThreshold })) crossed.push(before.id);

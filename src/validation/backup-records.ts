@@ -1,5 +1,7 @@
 import { z } from "zod";
 import { FILTERS } from "../rules/pipe-kinds";
+import { STOCK_MODES } from "../rules/stock";
+import { level } from "./fields";
 
 // These bounds are wider than the forms' on purpose. They admit all that the app can come to hold, by any
 // series of edits, and keep out only what the database or a screen could not deal with.
@@ -7,7 +9,6 @@ import { FILTERS } from "../rules/pipe-kinds";
 const id = z.string().min(1);
 export const instant = z.number().min(-1e14).max(1e14);
 const measurement = z.number().min(0).max(1e6);
-const level = z.int().min(1).max(5);
 const micrograms = z.number().min(0).max(1e18).refine(Number.isInteger);
 const optionalText = z.string().nullable();
 /** In the order of recording. */
@@ -46,7 +47,7 @@ const SCHEMAS = {
       cut: z.string(),
       strength: level,
       moisture: level,
-      stockMode: z.enum(["weight", "package"]),
+      stockMode: z.enum(STOCK_MODES),
       packageSize: micrograms.positive().nullable(),
       lowThreshold: micrograms,
     })

@@ -4,7 +4,7 @@ import { DEFAULT_LOW_THRESHOLD, MAX } from "../rules/limits";
 import type { DecimalMark } from "../rules/numbers";
 import { stockAtPackageSize, type Quantity, type Run } from "../rules/stock";
 import { GRAM, type WeightUnit } from "../rules/weight";
-import { nameField, numberField, optionalTextField, textField } from "./fields";
+import { level, nameField, numberField, optionalTextField, textField } from "./fields";
 import {
   editableCount,
   optionalWeightField,
@@ -35,7 +35,6 @@ export type CardValues = Omit<Blend, "manufacturer"> & {
 };
 
 export const cardForm = (mark: DecimalMark): z.ZodType<CardInput, CardValues> => {
-  const level = z.int().min(1).max(5);
   const card = z.object({
     catalogId: z.string().nullable(),
     name: nameField(MAX.label),

@@ -3,7 +3,15 @@ import { t } from "../locales";
 import { fromCelsius, toCelsius, type Conditions, type TemperatureUnit } from "../rules/drying";
 import { MAX } from "../rules/limits";
 import { numberText, type DecimalMark } from "../rules/numbers";
-import { field, numberField, optionalNumberField, readNumber, textField, type Reading } from "./fields";
+import {
+  field,
+  level,
+  numberField,
+  optionalNumberField,
+  readNumber,
+  textField,
+  type Reading,
+} from "./fields";
 
 /** `measuredC` is the weather's own figure, until it is typed over. */
 type TemperatureText = { text: string; unit: TemperatureUnit; measuredC: number | null };
@@ -34,7 +42,7 @@ export const dryingForm = (mark: DecimalMark) =>
       .nullable()
       .refine((id) => Boolean(id), t("fields.cardRequired")),
     cut: textField(MAX.label),
-    moisture: z.int().min(1).max(5),
+    moisture: level,
     tempC: field((typed: TemperatureText) => readTemperature(typed, mark)),
     humidityPct: numberField(mark, { min: 0, max: 100 }),
     windKph: optionalNumberField(mark, { min: 0, max: 300 }).transform((wind) => wind ?? 0),

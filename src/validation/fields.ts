@@ -29,6 +29,9 @@ export const nameField = (max: number): z.ZodType<string, string> =>
 export const optionalTextField = (max: number): z.ZodType<string | null, string> =>
   textField(max).transform((text) => text || null);
 
+/** A strength, a moisture or a rating. */
+export const level = z.int().min(1).max(5);
+
 export type Range = { min: number; max: number; whole?: boolean };
 
 export const readAnyNumber = (typed: string, mark: DecimalMark): Reading<number> => {

@@ -7,7 +7,7 @@ import type { Portion } from "../rules/session";
 import { MINUTE } from "../rules/time";
 import type { WeightUnit } from "../rules/weight";
 import { oneOf, readAmount, weighed, type AmountText } from "./amount-field";
-import { field, optionalNumberField, textField } from "./fields";
+import { field, level, optionalNumberField, textField } from "./fields";
 
 const PORTION = { count: { min: 0.01, max: MAX.bowls }, weight: { max: MAX.sessionAmount, aboveZero: true } };
 
@@ -38,7 +38,7 @@ export const sessionForm = (mark: DecimalMark, edited: Pick<Session, "pipeId" | 
       .string()
       .nullable()
       .refine((id) => id !== null || edited?.cardId === null, t("fields.cardRequired")),
-    rating: z.int().min(1).max(5).nullable(),
+    rating: level.nullable(),
     puffs: optionalNumberField(mark, { min: 0, max: MAX.puffs, whole: true }).transform(
       (puffs) => puffs ?? 0,
     ),

@@ -9,12 +9,10 @@ import { Input } from "../../components/fields/Input";
 import { WeightField } from "../../components/fields/WeightField";
 import type { SavingForm } from "../../hooks/form";
 import { useDecimalMark } from "../../hooks/format";
-import type { Run } from "../../rules/stock";
+import { STOCK_MODES, type Run } from "../../rules/stock";
 import { WEIGHT_UNITS, type WeightUnit } from "../../rules/weight";
 import { untouchedQuantity, type CardInput, type CardValues } from "../../validation/card-form";
 import { inUnit } from "../../validation/weight-field";
-
-const MODES = ["weight", "package"] as const;
 
 /** `runs` is the ledger of the card being edited; a new card has none. */
 type Props = { form: SavingForm<CardValues, CardInput>; runs: readonly Run[] | undefined };
@@ -50,7 +48,7 @@ export const StockFields = ({ form: { control, change, getValues }, runs }: Prop
             control={control}
             name="stockMode"
             label={t("stock.mode")}
-            options={MODES.map((value) => ({ value, label: t(`stock.modes.${value}`) }))}
+            options={STOCK_MODES.map((value) => ({ value, label: t(`stock.modes.${value}`) }))}
           />
         </View>
         <View className="grow">

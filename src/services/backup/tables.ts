@@ -1,6 +1,7 @@
-import { getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
+import { getTableColumns, sql, type SQL } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Db } from "../../database";
+import { isAmong } from "../../database/is-among";
 import {
   cards,
   dryingEstimates,
@@ -72,7 +73,7 @@ export const readByKey = async <Kind extends RecordKind>(
   field: keyof BackupRecords[Kind] & string,
   keys: readonly unknown[],
 ): Promise<BackupRecords[Kind][]> => {
-  const wanted = inArray(columnOf(kind, field), sql`(select value from json_each(${JSON.stringify(keys)}))`);
+  const wanted = isAmong(columnOf(kind, field), keys);
   return (await readRows(db, kind, wanted, keys.length)).map((row) => row.record);
 };
 

@@ -11,12 +11,11 @@ import {
   stockEntries,
 } from "../../database/tables";
 import { fold, nameOrderKey } from "../../rules/search";
-import { replay } from "../../rules/stock";
 import { RECORD_KINDS, totalOf, type BackupRecords, type RecordKind } from "../../validation/backup-records";
 import { beginStage, type Advance, type Job } from "../backup/progress";
 import { readParts, type OpenBackup } from "../backup/read";
 import { readLastSeq, TABLES } from "../backup/tables";
-import { readLedger, takeSeq } from "../ledger";
+import { replayedStock, takeSeq } from "../ledger";
 import { required } from "../refusal";
 import type { IncomingPhoto } from "./photos";
 
@@ -57,7 +56,7 @@ const insertsInto = (db: Db, fileNames: ReadonlyMap<string, string>): Inserts =>
 
 const settleAllStock = async (db: Db, advance: Advance): Promise<void> => {
   for (const { id } of await db.select({ id: cards.id }).from(cards)) {
-    const stock = replay((await readLedger(db, id)).runs);
+    const stock = await replayedStock(db, id);
     await db.update(cards).set({ stock }).where(eq(cards.id, id));
     await advance(STOCK_WORK);
   }

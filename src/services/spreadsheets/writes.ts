@@ -5,7 +5,6 @@ import { insertMany } from "../../database/insert-many";
 import type { Card, Pipe } from "../../database/records";
 import { cards, pipes, sessions, stockEntries } from "../../database/tables";
 import { fold, nameOrderKey } from "../../rules/search";
-import { replay } from "../../rules/stock";
 import type { Instant } from "../../rules/time";
 import { BLANK_CARD, BLANK_PIPE } from "../../spreadsheets/blanks";
 import type { Named, PipeFacts } from "../../spreadsheets/own-format";
@@ -14,7 +13,7 @@ import type { Link, SessionsPlan } from "../../spreadsheets/sessions-plan";
 import type { Lined } from "../../spreadsheets/table";
 import type { CardRow } from "../../spreadsheets/tobacco-rows";
 import type { Settings } from "../../validation/settings";
-import { readLedger, takeSeq } from "../ledger";
+import { replayedStock, takeSeq } from "../ledger";
 import { required } from "../refusal";
 import { requireWithinLimit } from "../stock-entries";
 
@@ -102,7 +101,7 @@ export const fillCard = async (
     .update(stockEntries)
     .set({ amount: row.stock, packages })
     .where(and(eq(stockEntries.cardId, card.id), eq(stockEntries.kind, "opening")));
-  const stock = replay((await readLedger(db, card.id)).runs);
+  const stock = await replayedStock(db, card.id);
   requireWithinLimit(card.stock, stock);
   const manufacturer = row.manufacturer ?? card.manufacturer;
   await db
